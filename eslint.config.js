@@ -32,6 +32,7 @@ module.exports = defineConfig([
   globalIgnores([
     '{android,build,coverage,ios,pipeline,screenshots,server,test-results}/',
     '**/.expo/',
+    'dev/dist/',
     '**/*.generated.ts',
   ]),
   expoConfig,

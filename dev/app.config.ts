@@ -1,0 +1,15 @@
+import type { ExpoConfig } from 'expo/config';
+
+/** Describes the dev entry to Expo Go and the browser. Native projects come from the root app.config.ts. */
+const config: ExpoConfig = {
+  name: 'Duskline',
+  slug: 'duskline',
+  scheme: 'duskline',
+  platforms: ['ios', 'android', 'web'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'dark',
+  backgroundColor: '#000000',
+  web: { output: 'single', favicon: '../assets/images/icon.png' },
+};
+
+export default config;
