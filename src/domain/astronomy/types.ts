@@ -1,4 +1,7 @@
+import type { Place } from '../place';
 import type { Interval, NightDate } from '../time/types';
+
+export type NightLocation = Pick<Place, 'lat' | 'lon' | 'timeZone'>;
 
 /** The Sun and Moon events of one night at one place. Times are Unix milliseconds. */
 export interface Night {
