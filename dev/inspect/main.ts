@@ -3,11 +3,15 @@ import { createInterface } from 'node:readline';
 
 import type { Command } from './command';
 import { inspectNight } from './commands/night';
+import { inspectPlaces } from './commands/places';
 import { inspectScore } from './commands/score';
+import { inspectSite } from './commands/site';
 
 const COMMANDS = new Map<string, Command>([
   ['night', inspectNight],
   ['score', inspectScore],
+  ['site', inspectSite],
+  ['places', inspectPlaces],
 ]);
 
 async function runCommand(name: string): Promise<void> {

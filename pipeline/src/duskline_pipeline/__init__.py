@@ -1,0 +1,1 @@
+"""Builds the data that ships inside Duskline."""

@@ -1,0 +1,1 @@
+"""The catalog: places, countries, search terms and grids in one SQLite file."""

@@ -1,0 +1,71 @@
+"""The park tables: one CSV file per country, named by its ISO 3166-1 alpha-2 code."""
+
+import csv
+from collections.abc import Iterable
+from dataclasses import dataclass
+from pathlib import Path
+
+from pydantic import BaseModel, ConfigDict, Field, ValidationError
+
+from duskline_pipeline.catalog.place import DarkSkyCategory, ParkKind
+
+EXTRA_VALUES_KEY = "extra_values"
+
+
+class ParkRow(BaseModel):
+    model_config = ConfigDict(frozen=True, extra="forbid", str_strip_whitespace=True)
+
+    country_code: str = Field(pattern=r"^[A-Z]{2}$")
+    id: str = Field(pattern=r"^[a-z]{2}(-[a-z0-9]+)+$")
+    name: str = Field(min_length=1)
+    kind: ParkKind
+    dark_sky_category: DarkSkyCategory | None = None
+    lat: float = Field(ge=-90, le=90)
+    lon: float = Field(ge=-180, le=180)
+    name_es: str | None = None
+    name_de: str | None = None
+    name_fr: str | None = None
+    name_ja: str | None = None
+    us_park_code: str | None = Field(None, pattern=r"^[a-z]{4}$")
+
+    @property
+    def local_names(self) -> dict[str, str]:
+        names = {"es": self.name_es, "de": self.name_de, "fr": self.name_fr, "ja": self.name_ja}
+        return {language: name for language, name in names.items() if name}
+
+
+@dataclass(frozen=True)
+class Rejection:
+    row_id: str
+    cause: str
+
+    def __str__(self) -> str:
+        return f"{self.row_id}: {self.cause}"
+
+
+def read_park_tables(directory: Path) -> tuple[list[ParkRow], list[Rejection]]:
+    rows, rejections = [], []
+    for path in sorted(directory.glob("*.csv")):
+        with path.open(encoding="utf-8-sig", newline="") as file:
+            reader = csv.DictReader(file, restkey=EXTRA_VALUES_KEY)
+            for record in reader:
+                values = {column: value for column, value in record.items() if value}
+                try:
+                    rows.append(ParkRow.model_validate({**values, "country_code": path.stem}))
+                except ValidationError as error:
+                    cause = "; ".join(f"{item['loc'][0]}: {item['msg']}" for item in error.errors())
+                    rejections.append(Rejection(f"{path.name}:{reader.line_num}", cause))
+    return rows, rejections
+
+
+def write_park_tables(rows: Iterable[ParkRow], directory: Path) -> None:
+    columns = [column for column in ParkRow.model_fields if column != "country_code"]
+    rows_by_country: dict[str, list[ParkRow]] = {}
+    for row in sorted(rows, key=lambda row: row.id):
+        rows_by_country.setdefault(row.country_code, []).append(row)
+    directory.mkdir(parents=True, exist_ok=True)
+    for country_code, country_rows in rows_by_country.items():
+        with (directory / f"{country_code}.csv").open("w", encoding="utf-8", newline="") as file:
+            writer = csv.DictWriter(file, columns, extrasaction="ignore", lineterminator="\n")
+            writer.writeheader()
+            writer.writerows(row.model_dump() for row in country_rows)

@@ -1,0 +1,2 @@
+class PipelineError(Exception):
+    """A failure whose message is complete enough to print without a traceback."""

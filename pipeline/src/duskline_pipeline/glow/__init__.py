@@ -1,0 +1,1 @@
+"""Sky glow, modelled from light sources."""

@@ -1,0 +1,1 @@
+"""Importers that replace default data with sources that need the internet."""

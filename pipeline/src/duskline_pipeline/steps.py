@@ -1,0 +1,8 @@
+"""The build steps by name, in execution order."""
+
+from duskline_pipeline.build import Step
+from duskline_pipeline.catalog.step import build_catalog
+
+STEPS: dict[str, Step] = {
+    "catalog": build_catalog,
+}
