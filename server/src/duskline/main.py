@@ -1,49 +1,81 @@
-from typing import Annotated
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from functools import partial
 
-from fastapi import FastAPI, Path, Query
+import httpx2
+from fastapi import FastAPI, Request
+from fastapi.responses import JSONResponse
 
-from duskline.alerts.schemas import Alert
-from duskline.aurora.schemas import AuroraGrid
-from duskline.forecast.schemas import FeedSelection, ForecastBatch, ForecastCache
-from duskline.health.schemas import Health
-from duskline.parks.schemas import UsParkInfo
+from duskline.alerts.router import router as alerts_router
+from duskline.aurora.router import router as aurora_router
+from duskline.config import Settings, load_settings
+from duskline.database import get_conninfo
+from duskline.errors import ApiError
+from duskline.forecast.router import router as forecast_router
+from duskline.health.router import router as health_router
+from duskline.http.rate_limit import RateLimitMiddleware
+from duskline.logs import configure_logging
+from duskline.parks.router import router as parks_router
 from duskline.schemas import ErrorResponse
+from duskline.services import Services, open_services
+from duskline.updates.channel import listen_for_updates
+from duskline.updates.router import router as updates_router
+from duskline.updates.schemas import FeedUpdate
 
 
-def create_app() -> FastAPI:
+def handle_update(services: Services, update: FeedUpdate) -> None:
+    # Invalidation comes first, so that a client that reacts at once gets the new data.
+    services.responses.invalidate_resource(update.feed)
+    services.broadcaster.broadcast_update(update)
+
+
+def create_app(
+    settings: Settings | None = None, transport: httpx2.AsyncBaseTransport | None = None
+) -> FastAPI:
+    """`transport` replaces the network for all upstream calls."""
+    settings = settings or load_settings()
+    configure_logging(access_log=settings.access_log)
+
+    @asynccontextmanager
+    async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+        async with open_services(settings, transport) as services:
+            app.state.services = services
+            listener = asyncio.create_task(
+                listen_for_updates(get_conninfo(settings), partial(handle_update, services))
+            )
+            yield
+            listener.cancel()
+            await asyncio.wait([listener])
+
     app = FastAPI(
         title="Duskline",
+        lifespan=run_lifespan,
         generate_unique_id_function=lambda route: route.name,
-        responses={429: {"model": ErrorResponse}, 503: {"model": ErrorResponse}},
+        responses={
+            429: {"model": ErrorResponse, "description": "Rate limit exceeded; see `Retry-After`"},
+            503: {"model": ErrorResponse, "description": "Unavailable and not cached"},
+        },
+        # The interactive pages load scripts from a third party, and spans would record the
+        # client address and the query.
+        docs_url=None,
+        redoc_url=None,
+        telemetry={"tracing": False, "metrics": False, "logs": False},
     )
+    app.add_middleware(RateLimitMiddleware, limit_per_minute=settings.rate_limit_per_minute)
 
-    @app.get("/forecast")
-    async def get_forecast(
-        region_id: Annotated[str, Query(alias="regionId")], feeds: FeedSelection = "forecast,smoke"
-    ) -> ForecastCache:
-        raise NotImplementedError
+    @app.exception_handler(ApiError)
+    async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
+        headers = {"Cache-Control": "no-store", **error.headers}
+        return JSONResponse({"detail": str(error)}, error.status_code, headers)
 
-    @app.get("/forecasts")
-    async def get_forecasts(
-        region_ids: Annotated[str, Query(alias="regionIds")],
-        feeds: FeedSelection = "forecast,smoke",
-    ) -> ForecastBatch:
-        raise NotImplementedError
-
-    @app.get("/alerts")
-    async def get_alerts(park_code: Annotated[str, Query(alias="parkCode")]) -> list[Alert]:
-        raise NotImplementedError
-
-    @app.get("/aurora")
-    async def get_aurora() -> AuroraGrid:
-        raise NotImplementedError
-
-    @app.get("/parks/{parkCode}")
-    async def get_park(park_code: Annotated[str, Path(alias="parkCode")]) -> UsParkInfo:
-        raise NotImplementedError
-
-    @app.get("/health")
-    async def get_health() -> Health:
-        raise NotImplementedError
-
+    for router in (
+        forecast_router,
+        alerts_router,
+        aurora_router,
+        parks_router,
+        health_router,
+        updates_router,
+    ):
+        app.include_router(router)
     return app

@@ -11,10 +11,10 @@ class ForecastHour(Schema):
     """One hourly sample. Null means unknown, never zero."""
 
     time: AwareDatetime
-    cloud_pct: float | None
-    cloud_low_pct: float | None
-    cloud_mid_pct: float | None
-    cloud_high_pct: float | None
+    cloud_pct: int | None
+    cloud_low_pct: int | None
+    cloud_mid_pct: int | None
+    cloud_high_pct: int | None
     precip_mm: float | None = Field(description="Total over the hour before `time`.")
     weather_code: int | None = Field(description="WMO weather code.")
     temperature_c: float | None
@@ -25,7 +25,7 @@ class ForecastHour(Schema):
 
 class ModelForecast(Schema):
     name: str
-    cloud_pct: list[float | None] = Field(description="Aligned with `hourly` by index.")
+    cloud_pct: list[int | None] = Field(description="Aligned with `hourly` by index.")
 
 
 class ForecastCache(Schema):
@@ -46,7 +46,7 @@ class CompactForecast(Schema):
     fetched_at: AwareDatetime | None
     smoke_fetched_at: AwareDatetime | None
     start_time: AwareDatetime | None
-    cloud_pct: list[float | None]
+    cloud_pct: list[int | None]
     weather_code: list[int | None]
     pm25: list[float | None]
 
