@@ -1,16 +1,23 @@
+import { existsSync } from 'node:fs';
+
 import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './scripts/chromium';
 
 const APP_PORT = 8101;
 const API_PORT = 8100;
+const SERVER_SETTINGS_PATH = 'server/.env';
+const DEFAULT_DATABASE_URL = 'postgresql://postgres@127.0.0.1:5432/duskline';
 
 /** The address of an app that is already running. When it is set, Playwright starts no server. */
 const externalBaseUrl = process.env.E2E_BASE_URL;
 
 /** Returns DATABASE_URL with the database name replaced, so that tests never write to the dev database. */
 function getTestDatabaseUrl(): string {
-  const url = new URL(process.env.DATABASE_URL ?? 'postgresql://localhost:5432');
+  if (existsSync(SERVER_SETTINGS_PATH)) {
+    process.loadEnvFile(SERVER_SETTINGS_PATH);
+  }
+  const url = new URL(process.env.DATABASE_URL || DEFAULT_DATABASE_URL);
   url.pathname = '/duskline_e2e';
   return url.href;
 }
@@ -18,7 +25,7 @@ function getTestDatabaseUrl(): string {
 const webServers = [
   {
     name: 'server',
-    command: `poetry run python -m dev --host 127.0.0.1 --port ${API_PORT}`,
+    command: `poetry run python -m dev --host 127.0.0.1 --port ${API_PORT} --scenario mixed`,
     cwd: 'server',
     env: { DATABASE_URL: getTestDatabaseUrl() },
     url: `http://127.0.0.1:${API_PORT}/health`,

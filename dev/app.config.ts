@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import type { ExpoConfig } from 'expo/config';
 
 /** Describes the dev entry to Expo Go and the browser. Native projects come from the root app.config.ts. */
@@ -9,7 +11,7 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
   backgroundColor: '#000000',
-  web: { output: 'single', favicon: '../assets/images/icon.png' },
+  web: { output: 'single', favicon: path.join(__dirname, '../assets/images/icon.png') },
 };
 
 export default config;

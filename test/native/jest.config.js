@@ -1,0 +1,3 @@
+const { moduleNameMapper } = require('jest-expo/jest-preset');
+
+module.exports = { rootDir: '../..', roots: ['<rootDir>/test/native'], moduleNameMapper };
