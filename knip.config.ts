@@ -5,12 +5,17 @@ const config: KnipConfig = {
   ignoreBinaries: ['poetry'],
   workspaces: {
     '.': {
-      entry: ['plugins/with*.ts', 'test/benchmarks/*.ts', 'test/native/{*.test.ts,jest.config.js}'],
+      entry: [
+        'plugins/with*.ts',
+        'test/benchmarks/*.ts',
+        'test/benchmarks/support/runInChild.ts',
+        'test/native/{*.test.ts,jest.config.js}',
+      ],
       project: ['*.{js,ts}', '{plugins,scripts,src,test}/**/*.{js,ts,tsx}'],
       ignoreIssues: { '**/*.generated.ts': ['exports', 'types'] },
     },
     dev: {
-      entry: ['app.config.ts', 'metro.config.js', 'inspect/main.ts', '**/*.test.{ts,tsx}'],
+      entry: ['**/*.test.{ts,tsx}'],
     },
   },
 };

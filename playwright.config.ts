@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 
-import { defineConfig } from '@playwright/test';
+import { defineConfig, type PlaywrightTestConfig } from '@playwright/test';
 
 import { findChromium } from './scripts/chromium';
 
@@ -22,7 +22,7 @@ function getTestDatabaseUrl(): string {
   return url.href;
 }
 
-const webServers = [
+const webServers: PlaywrightTestConfig['webServer'] = [
   {
     name: 'server',
     command: `poetry run python -m dev --host 127.0.0.1 --port ${API_PORT} --scenario mixed`,
