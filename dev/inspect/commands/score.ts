@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { computeNightScore } from '@/domain/scoring/nightScore';
 import type { HourlyForecast } from '@/domain/scoring/types';
+import { parseUtcTime } from '@/domain/time/parseUtcTime';
 import { HOUR_MS } from '@/domain/time/units';
 
 import { defineLineCommand } from '../command';
@@ -9,10 +10,7 @@ import { nightRequestSchema } from '../schemas';
 
 const MAX_FORECAST_HOURS = 24 * 366;
 
-/** An ISO 8601 time as Unix milliseconds. A time without an offset is read as UTC. */
-const timeSchema = z.iso
-  .datetime({ local: true, offset: true })
-  .transform((text) => Date.parse(/(Z|[+-]\d\d:\d\d)$/.test(text) ? text : `${text}Z`));
+const timeSchema = z.iso.datetime({ local: true, offset: true }).transform(parseUtcTime);
 
 const sampleSchema = z.number().nullish();
 

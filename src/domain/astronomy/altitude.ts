@@ -1,8 +1,8 @@
 import { clampToUnit, RADIANS_PER_DEGREE } from '../geo/angle';
 import type { Coordinates } from '../place';
+import { evaluateQuadratic, type Track } from './ephemeris';
 import type { Interval } from '../time/types';
 import { DAY_MS } from '../time/units';
-import { evaluateQuadratic, type Track } from './ephemeris';
 
 const { abs, acos, asin, cos, floor, PI, round, sin } = Math;
 

@@ -43,7 +43,7 @@ export interface Track {
   cosDeclination: Quadratic;
 }
 
-/** Positions within 0.005° of astronomy-engine's for 13.5 hours on either side of the epoch. */
+/** Positions within about 0.01° of astronomy-engine's for 13.5 hours on either side of the epoch. */
 export interface EphemerisSegment {
   sun: Track;
   moon: Track;

@@ -1,11 +1,11 @@
 import { RADIANS_PER_DEGREE } from '../geo/angle';
 import type { Coordinates } from '../place';
-import { computeOverlapMs, getMidpointMs, subtractIntervals } from '../time/interval';
-import type { Interval } from '../time/types';
-import { DAY_MS, HOUR_MS } from '../time/units';
 import { computeAltitude, createObserver, findAltitudeIntervals, type Observer } from './altitude';
 import { getEphemerisSegment, type Track } from './ephemeris';
 import type { Night } from './types';
+import { computeOverlapMs, getMidpointMs, subtractIntervals } from '../time/interval';
+import type { Interval } from '../time/types';
+import { DAY_MS, HOUR_MS } from '../time/units';
 
 const MIN_ALTITUDE_DEGREES = 10;
 

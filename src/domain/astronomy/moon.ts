@@ -2,10 +2,10 @@ import { SearchMoonPhase } from 'astronomy-engine';
 
 import { RADIANS_PER_DEGREE } from '../geo/angle';
 import type { Coordinates } from '../place';
-import type { Interval } from '../time/types';
-import { DAY_MS } from '../time/units';
 import { computeAltitude, createObserver, findAltitudeIntervals, type Observer } from './altitude';
 import { type EphemerisSegment, getEphemerisSegment } from './ephemeris';
+import type { Interval } from '../time/types';
+import { DAY_MS } from '../time/units';
 
 export type MoonPhaseName =
   | 'new'

@@ -1,12 +1,12 @@
-import { computeOverlapMs } from '../time/interval';
-import type { Interval, NightDate } from '../time/types';
-import { DAY_MS, HOUR_MS } from '../time/units';
 import { createObserver, type Observer } from './altitude';
 import { evaluateQuadratic, getEphemerisSegment, type Track } from './ephemeris';
 import { findMoonUpIntervals } from './moon';
 import { getNightSpan } from './nightSpan';
 import { findSunBelow, SUN_THRESHOLDS } from './twilight';
 import type { Night, NightLocation } from './types';
+import { computeOverlapMs } from '../time/interval';
+import type { Interval, NightDate } from '../time/types';
+import { DAY_MS, HOUR_MS } from '../time/units';
 
 /** The two hours around the Sun's lower meridian transit. */
 function getSolarMidnightWindow(sun: Track, observer: Observer): Interval {

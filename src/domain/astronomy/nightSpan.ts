@@ -1,9 +1,9 @@
 import { memoize } from '../memoize';
+import type { NightLocation } from './types';
 import { getUtcMidnightMs } from '../time/nightDate';
 import { getUtcOffsetMs } from '../time/timeZone';
 import type { Interval, NightDate } from '../time/types';
 import { DAY_MS, HOUR_MS } from '../time/units';
-import type { NightLocation } from './types';
 
 const SOLAR_OFFSET_MS_PER_DEGREE = DAY_MS / 360;
 const MAX_CACHED_ZONE_COUNT = 512;

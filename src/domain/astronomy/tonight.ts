@@ -1,10 +1,10 @@
 import type { Coordinates } from '../place';
-import { addNights, formatUtcDate } from '../time/nightDate';
-import type { Interval, NightDate } from '../time/types';
-import { DAY_MS } from '../time/units';
 import { getNightSpan } from './nightSpan';
 import { computeSunBelow, SUN_THRESHOLDS } from './twilight';
 import type { Night, NightLocation } from './types';
+import { addNights, formatUtcDate } from '../time/nightDate';
+import type { Interval, NightDate } from '../time/types';
+import { DAY_MS } from '../time/units';
 
 const NIGHTS_PER_YEAR = 366;
 /** Far shorter than any season with darkness, which lasts 11 weeks even at the poles. */

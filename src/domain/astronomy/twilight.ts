@@ -1,11 +1,11 @@
 import { RADIANS_PER_DEGREE } from '../geo/angle';
 import type { Coordinates } from '../place';
-import { findLongestInterval, getMidpointMs } from '../time/interval';
-import type { Interval, NightDate } from '../time/types';
 import { computeAltitude, createObserver, findAltitudeIntervals, type Observer } from './altitude';
 import { getEphemerisSegment, type Track } from './ephemeris';
 import { getNightSpan } from './nightSpan';
 import type { NightLocation } from './types';
+import { findLongestInterval, getMidpointMs } from '../time/interval';
+import type { Interval, NightDate } from '../time/types';
 
 /** The Sun stands 8.8″ lower for an observer on the surface than for one at the Earth's centre. */
 const SOLAR_PARALLAX_DEGREES = 8.8 / 3600;

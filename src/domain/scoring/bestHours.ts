@@ -1,9 +1,9 @@
-import { computeOverlapMs, containsTime, findLongestInterval, getMidpointMs } from '../time/interval';
-import type { Interval } from '../time/types';
-import { MINUTE_MS } from '../time/units';
 import { blendCloudPct, getUsualCloudPct, MAX_CLOUD_PCT } from './cloudCover';
 import { interpolateSamples } from './hourlySamples';
 import type { BestHours, HourlyForecast, NightScore, ScorablePlace } from './types';
+import { computeOverlapMs, containsTime, findLongestInterval, getMidpointMs } from '../time/interval';
+import type { Interval } from '../time/types';
+import { MINUTE_MS } from '../time/units';
 
 const STEP_MS = 10 * MINUTE_MS;
 const MIN_RELATIVE_QUALITY = 0.85;

@@ -1,10 +1,10 @@
+import type { ScorablePlace } from './types';
 import { countNightsAhead } from '../astronomy/tonight';
 import type { Night } from '../astronomy/types';
 import { memoize } from '../memoize';
 import { getUtcMidnightMs } from '../time/nightDate';
 import type { NightDate } from '../time/types';
 import { DAY_MS } from '../time/units';
-import type { ScorablePlace } from './types';
 
 export const MAX_CLOUD_PCT = 100;
 const LAST_FULL_WEIGHT_LEAD = 3;

@@ -1,5 +1,3 @@
-import { computeNight } from '../astronomy/night';
-import type { NightDate } from '../time/types';
 import { blendCloudPct, computeLeadWeight, getUsualCloudPct, MAX_CLOUD_PCT } from './cloudCover';
 import { averageSamples } from './hourlySamples';
 import {
@@ -14,6 +12,8 @@ import { getRating } from './rating';
 import { computeLimitingMag, countDipperStars } from './skyBrightness';
 import type { HourlyForecast, NightScore, ScorablePlace, ScorePart } from './types';
 import { listWeatherFlags } from './weatherFlags';
+import { computeNight } from '../astronomy/night';
+import type { NightDate } from '../time/types';
 
 const { min, round } = Math;
 

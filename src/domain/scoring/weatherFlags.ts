@@ -1,6 +1,6 @@
+import type { HourlyForecast, WeatherFlag } from './types';
 import type { Interval } from '../time/types';
 import { HOUR_MS } from '../time/units';
-import type { HourlyForecast, WeatherFlag } from './types';
 
 const FLAGS_BY_SEVERITY: readonly WeatherFlag[] = ['storm', 'snow', 'rain', 'fog'];
 /** Lower WMO codes describe cloud cover only. */

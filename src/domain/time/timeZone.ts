@@ -11,7 +11,7 @@ const MAX_CACHED_OFFSETS_PER_ZONE = 512;
 /** Every offset in use, and every change of offset, falls on a quarter hour. */
 const OFFSET_STEP_MS = 15 * MINUTE_MS;
 
-function isTimeZoneSupported(timeZone: string): boolean {
+export function isTimeZoneSupported(timeZone: string): boolean {
   return !Number.isNaN(getTimezoneOffset(timeZone, 0));
 }
 
