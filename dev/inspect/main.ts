@@ -6,10 +6,12 @@ import { inspectNight } from './commands/night';
 import { inspectPlaces } from './commands/places';
 import { inspectScore } from './commands/score';
 import { inspectSite } from './commands/site';
+import { inspectSky } from './commands/sky';
 
 const COMMANDS = new Map<string, Command>([
   ['night', inspectNight],
   ['score', inspectScore],
+  ['sky', inspectSky],
   ['site', inspectSite],
   ['places', inspectPlaces],
 ]);
