@@ -154,7 +154,7 @@ describe('npm start', () => {
     runScript('start');
 
     await waitForOutput(/args=run python -m duskline --host 0\.0\.0\.0 --port 8000/);
-    await waitForOutput(/args=start api=http:\/\/[\d.]+:8000/);
+    await waitForOutput(/args=start --scheme duskline api=http:\/\/[\d.]+:8000/);
   });
 
   it('keeps an API address that is already set', async () => {

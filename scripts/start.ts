@@ -8,6 +8,9 @@ const { address } = lanNetworkSync({ noProbe: true, noDhcp: true });
 process.env.EXPO_PUBLIC_API_URL ||= `http://${address}:${apiPort}`;
 
 runServerAndApp(
-  { server: 'poetry run python -m duskline.migrate && poetry run python -m duskline', app: 'expo start' },
+  {
+    server: 'poetry run python -m duskline.migrate && poetry run python -m duskline',
+    app: 'expo start --scheme duskline',
+  },
   apiPort,
 );
