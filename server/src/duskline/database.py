@@ -53,7 +53,8 @@ def get_database_url(settings: Settings) -> URL:
 def get_conninfo(settings: Settings) -> str:
     """Return `DATABASE_URL` in the form that `psycopg.connect` accepts."""
     url = get_database_url(settings)
-    parameters = url.translate_connect_args(username="user", database="dbname") | dict(url.query)
+    parameters = url.translate_connect_args(username="user", database="dbname")
+    parameters.update(url.query)
     return make_conninfo(**parameters)
 
 

@@ -58,8 +58,7 @@ def create_app(
         },
         # The interactive pages load scripts from a third party, and spans would record the
         # client address and the query.
-        docs_url=None,
-        redoc_url=None,
+        docs=None,
         telemetry={"tracing": False, "metrics": False, "logs": False},
     )
     app.add_middleware(RateLimitMiddleware, limit_per_minute=settings.rate_limit_per_minute)

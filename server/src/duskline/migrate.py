@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator
 from contextlib import contextmanager, suppress
+from functools import partial
 
 import psycopg
 from alembic import command
@@ -31,15 +32,13 @@ def exit_on_database_error(settings: Settings) -> Iterator[None]:
 
 
 def create_database_if_missing(settings: Settings) -> None:
-    conninfo = get_conninfo(settings)
+    connect = partial(psycopg.connect, get_conninfo(settings), **CONNECTION_OPTIONS)
     # A role without access to the maintenance database can still use an existing database.
-    with suppress(psycopg.OperationalError), psycopg.connect(conninfo, **CONNECTION_OPTIONS):
+    with suppress(psycopg.OperationalError), connect():
         return
     name = sql.Identifier(str(get_database_url(settings).database))
     with (
-        psycopg.connect(
-            conninfo, dbname="postgres", autocommit=True, **CONNECTION_OPTIONS
-        ) as admin,
+        connect(dbname="postgres", autocommit=True) as admin,
         suppress(psycopg.errors.DuplicateDatabase, psycopg.errors.UniqueViolation),
     ):
         admin.execute(sql.SQL("CREATE DATABASE {} ENCODING UTF8 TEMPLATE template0").format(name))

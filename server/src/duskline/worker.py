@@ -15,8 +15,6 @@ from duskline.database import CONNECTION_ERRORS, log_connection_error
 from duskline.logs import configure_logging
 from duskline.services import Services, open_services
 
-SCHEDULE_INTERVAL_SECONDS = 60
-
 settings = load_settings()
 app = Celery("duskline", broker=settings.redis_url.get_secret_value())
 
@@ -71,8 +69,8 @@ app.conf.update(
     beat_schedule={
         task.name: {
             "task": task.name,
-            "schedule": SCHEDULE_INTERVAL_SECONDS,
-            "options": {"expires": SCHEDULE_INTERVAL_SECONDS},
+            "schedule": settings.schedule_interval_seconds,
+            "options": {"expires": settings.schedule_interval_seconds},
         }
         for task in (
             refresh_alerts,
