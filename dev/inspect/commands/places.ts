@@ -7,5 +7,5 @@ import { openSqlJsDatabase } from '@test/support/sqlJsDatabase';
 import type { Command } from '../command';
 
 export const inspectPlaces: Command = async function* () {
-  yield* await selectPlaces(await openSqlJsDatabase(readFileSync(CATALOG_PATH)), 'ORDER BY rank', []);
+  yield* await selectPlaces(await openSqlJsDatabase(readFileSync(CATALOG_PATH)), 'places ORDER BY rank', []);
 };

@@ -14,7 +14,8 @@ from duskline_pipeline.sources import compute_sha256
 CATALOG_FILE_NAME = "catalog.db"
 
 Step = Callable[[Paths], dict[str, Dataset]]
-"""Writes its files into the empty `paths.output_directory` and returns its manifest entries.
+"""Writes its files into `paths.output_directory`, a staging directory,
+and returns its manifest entries.
 
 Each top-level file or directory that it writes replaces the published one of the same name.
 """
@@ -35,11 +36,12 @@ def stage_directory(target_directory: Path, cache_directory: Path) -> Iterator[P
 
 
 def run_steps(steps: Iterable[Step], paths: Paths) -> None:
-    for step in steps:
-        with stage_directory(paths.output_directory, paths.cache_directory) as staging_directory:
-            datasets = step(replace(paths, output_directory=staging_directory))
-            manifest = read_manifest(paths.output_directory)
-            manifest.datasets = dict(sorted((manifest.datasets | datasets).items()))
-            if (catalog_path := staging_directory / CATALOG_FILE_NAME).exists():
-                manifest.catalog_sha256 = compute_sha256(catalog_path)
-            write_model(manifest, staging_directory / MANIFEST_FILE_NAME)
+    datasets: dict[str, Dataset] = {}
+    with stage_directory(paths.output_directory, paths.cache_directory) as staging_directory:
+        for step in steps:
+            datasets |= step(replace(paths, output_directory=staging_directory))
+        manifest = read_manifest(paths.output_directory)
+        manifest.datasets = dict(sorted((manifest.datasets | datasets).items()))
+        if (catalog_path := staging_directory / CATALOG_FILE_NAME).exists():
+            manifest.catalog_sha256 = compute_sha256(catalog_path)
+        write_model(manifest, staging_directory / MANIFEST_FILE_NAME)

@@ -22,7 +22,7 @@ ESTIMATED_CLOUD_DATASET = Dataset(
     credit="Duskline",
     measured_error=MeasuredError(
         statistic="meanAbsolute",
-        value=6.2,
+        value=6.45,
         unit="percentage points",
         reference="ERA5 total cloud cover, 2014–2023",
     ),

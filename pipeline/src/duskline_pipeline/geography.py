@@ -94,13 +94,14 @@ def build_land_grid(geography: Geography) -> Grid:
     return Grid(values[:, :, np.newaxis])
 
 
-def find_time_zone(lat: float, lon: float) -> str | None:
-    """Return the IANA zone on land and in territorial waters, and None on the high seas."""
-    return _get_time_zone_finder().timezone_at_land(lat=lat, lng=lon)
+def find_time_zone(lat: float, lon: float) -> str:
+    """Return the IANA zone; beyond territorial waters it is a nautical `Etc/GMT` zone."""
+    return _get_time_zone_finder().timezone_at(lat=lat, lng=lon) or "Etc/GMT"
 
 
-def get_zone_country_code(time_zone: str | None) -> str | None:
-    return _read_zone_country_codes().get(time_zone or "")
+def get_zone_country_code(time_zone: str) -> str | None:
+    """Return None for a nautical zone."""
+    return _read_zone_country_codes().get(time_zone)
 
 
 @cache

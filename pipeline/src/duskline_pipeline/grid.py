@@ -37,8 +37,11 @@ class Grid:
         return np.asarray(self.values[row, column])
 
     def encode_tiles(self, tile_size: int) -> Iterator[tuple[int, bytes]]:
-        """Yield the row-major index and zlib data of each tile that has a non-zero value."""
-        row_count, column_count, _ = self.values.shape
+        """Yield the row-major index and zlib data of each tile that has a non-zero value.
+
+        Each byte is stored as its difference, modulo 256, from the same band of the previous cell.
+        """
+        row_count, column_count, band_count = self.values.shape
         for index, (row, column) in enumerate(
             (row, column)
             for row in range(0, row_count, tile_size)
@@ -46,7 +49,9 @@ class Grid:
         ):
             tile = self.values[row : row + tile_size, column : column + tile_size]
             if tile.any():
-                yield index, zlib.compress(tile.tobytes(), level=9)
+                cells = tile.reshape(-1, band_count)
+                deltas = np.diff(cells, axis=0, prepend=np.zeros((1, band_count), np.uint8))
+                yield index, zlib.compress(deltas.tobytes(), level=9)
 
 
 def get_cell_centers(start_degrees: float, cell_count: int, cells_per_degree: int) -> FloatArray:

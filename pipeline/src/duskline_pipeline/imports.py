@@ -1,10 +1,9 @@
 """Imported data sets. Each is a directory under `imports/` that replaces a default source."""
 
-from pathlib import Path
 from typing import Literal
 
-from duskline_pipeline.grid import Grid, read_grid
-from duskline_pipeline.manifest import Dataset
+from duskline_pipeline.grid import Grid, read_grid, write_grid
+from duskline_pipeline.manifest import Dataset, write_model
 from duskline_pipeline.paths import Paths
 
 ImportName = Literal["parks", "clouds", "glow"]
@@ -23,6 +22,9 @@ def read_imported_grid(name: ImportName, paths: Paths) -> Grid | None:
     return read_grid(path) if path.exists() else None
 
 
-def get_park_tables_directory(paths: Paths) -> Path:
-    imported_directory = paths.imports_directory / "parks"
-    return imported_directory if imported_directory.exists() else paths.tables_directory / "places"
+def write_import(name: ImportName, dataset: Dataset, grid: Grid | None, paths: Paths) -> None:
+    directory = paths.imports_directory / name
+    directory.mkdir(parents=True, exist_ok=True)
+    write_model(dataset, directory / DATASET_FILE_NAME)
+    if grid:
+        write_grid(grid, directory / GRID_FILE_NAME)

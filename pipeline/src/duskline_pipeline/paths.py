@@ -12,3 +12,7 @@ class Paths:
     imports_directory: Path = PIPELINE_DIRECTORY / "imports"
     cache_directory: Path = PIPELINE_DIRECTORY / ".cache"
     output_directory: Path = PIPELINE_DIRECTORY.parent / "assets" / "data"
+
+    @property
+    def park_tables_directory(self) -> Path:
+        return self.tables_directory / "places"

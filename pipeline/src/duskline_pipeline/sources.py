@@ -27,12 +27,16 @@ def compute_sha256(path: Path) -> str:
         return hashlib.file_digest(file, "sha256").hexdigest()
 
 
+def get_source_directory(source: Source, cache_directory: Path) -> Path:
+    return cache_directory / "sources" / f"{Path(source.name).name}-{source.sha256[:12]}"
+
+
 def fetch_source(source: Source, cache_directory: Path) -> Path:
     """Return the directory of the extracted package, downloading it on first use.
 
     The files of an npm package are under `package/`, those of a Debian package under `usr/`.
     """
-    directory = cache_directory / "sources" / f"{Path(source.name).name}-{source.sha256[:12]}"
+    directory = get_source_directory(source, cache_directory)
     if directory.exists():
         return directory
     directory.parent.mkdir(parents=True, exist_ok=True)

@@ -50,7 +50,7 @@ export function createCatalog(database: SqlDatabase): Catalog {
   }
 
   function getPlaces(ids: readonly string[]): Promise<Place[]> {
-    return selectPlaces(database, 'JOIN json_each(?) ON value = places.id ORDER BY key', [
+    return selectPlaces(database, 'places JOIN json_each(?) ON value = places.id ORDER BY key', [
       JSON.stringify(ids),
     ]);
   }
@@ -90,9 +90,9 @@ export function createCatalog(database: SqlDatabase): Catalog {
     getPlace: async (id) => (await getPlaces([id]))[0] ?? null,
     getPlaces,
     findParksWithin: (center, radiusKm) => findParksWithin(database, center, radiusKm),
-    listParks: async () => (parks ??= await selectPlaces(database, `WHERE ${IS_PARK}`, [])),
+    listParks: async () => (parks ??= await selectPlaces(database, `places WHERE ${IS_PARK}`, [])),
     listParksInCountry: (countryCode) =>
-      selectPlaces(database, `WHERE ${IS_PARK} AND country_code = ?`, [countryCode]),
+      selectPlaces(database, `places WHERE ${IS_PARK} AND country_code = ?`, [countryCode]),
     listCountries,
     searchPlaces: (query, options) => searchPlaces(database, query, options),
     findNearestTown: (point) => findNearestTown(database, point),

@@ -32,7 +32,7 @@ interface PlaceRow extends Coordinates {
 
 const COORDINATE_COLUMNS = `lat_e4 / ${COORDINATE_SCALE}.0 AS lat, lon_e4 / ${COORDINATE_SCALE}.0 AS lon`;
 
-/** `clauses` follows `FROM places` and must not contain user text. */
+/** `clauses` follows `FROM`, must include the table `places` and must not contain user text. */
 export async function selectPlaces(
   database: SqlDatabase,
   clauses: string,
@@ -43,7 +43,7 @@ export async function selectPlaces(
        (SELECT name FROM regions WHERE code = region_code) AS region_name,
        (SELECT name FROM time_zones WHERE id = time_zone_id) AS time_zone,
        glow_step, cloud_pct, elevation_m, dark_sky_category, us_park_code
-     FROM places ${clauses}`,
+     FROM ${clauses}`,
     parameters,
   );
   return rows.map(convertRowToPlace);
@@ -56,7 +56,7 @@ export async function findParksWithin(
 ): Promise<Place[]> {
   const parksByBox = await Promise.all(
     listBoxParameters(center, radiusKm).map((box) =>
-      selectPlaces(database, `WHERE ${IS_PARK} AND ${IS_IN_BOX}`, box),
+      selectPlaces(database, `places WHERE ${IS_PARK} AND ${IS_IN_BOX}`, box),
     ),
   );
   return parksByBox.flat().filter((park) => computeDistanceKm(center, park) <= radiusKm);
@@ -77,7 +77,7 @@ export async function findNearestTown(database: SqlDatabase, point: Coordinates)
       .map((town) => ({ rank: town.rank, distanceKm: computeDistanceKm(point, town) }))
       .sort((first, second) => first.distanceKm - second.distanceKm);
     if (nearest && nearest.distanceKm <= radiusKm) {
-      return (await selectPlaces(database, 'WHERE rank = ?', [nearest.rank]))[0] ?? null;
+      return (await selectPlaces(database, 'places WHERE rank = ?', [nearest.rank]))[0] ?? null;
     }
   }
   return null;

@@ -8,6 +8,8 @@ const DEFAULT_LIMIT = 20;
 /** No name with its qualifiers comes near these limits, so a longer query matches nothing. */
 const MAX_QUERY_LENGTH = 200;
 const MAX_WORD_COUNT = 16;
+/** A shorter word starts thousands of terms, so after the first word it only filters candidates. */
+const MIN_SELECTIVE_WORD_LENGTH = 3;
 
 const STORED_KINDS: Record<PlaceKind, StoredKind[]> = {
   nationalPark: ['nationalPark', 'protectedArea'],
@@ -37,17 +39,18 @@ export async function searchPlaces(
   if (words.length === 0 || words.length > MAX_WORD_COUNT) return [];
 
   const storedKinds = JSON.stringify(kinds.flatMap((kind) => STORED_KINDS[kind]));
-  const wordParameters = words.length > 1 ? words : [];
-  const wordPlaceholders = wordParameters.map((_, index) => `?${index + 4}`);
-  const matches = [buildWholeQuerySql('?3'), ...(words.length > 1 ? [buildWordsSql(wordPlaceholders)] : [])];
+  // Initials alone, such as "s m", would match thousands of places and identify none.
+  const isMatchedByWord = words.length > 1 && words.some((word) => word.length > 1);
+  const wordParameters = isMatchedByWord ? words : [];
+  const wordsSql = isMatchedByWord ? `UNION ALL ${buildWordsSql(words, 4)}` : '';
+  // Sorting inside the subquery lets SQLite stop reading `places` once it has `limit` rows.
   return selectPlaces(
     database,
-    `JOIN (
-       SELECT rank, min(tier) AS best_tier FROM (${matches.join(' UNION ALL ')}) JOIN places USING (rank)
-       WHERE kind IN (SELECT value FROM json_each(?1))
-       GROUP BY rank
-       ORDER BY best_tier, rank LIMIT ?2
-     ) USING (rank) ORDER BY best_tier, rank`,
+    `(SELECT rank, min(tier) AS best_tier FROM (${buildWholeQuerySql('?3')} ${wordsSql})
+      GROUP BY rank ORDER BY best_tier, rank LIMIT -1) AS matches
+     CROSS JOIN places USING (rank)
+     WHERE kind IN (SELECT value FROM json_each(?1))
+     ORDER BY best_tier, matches.rank LIMIT ?2`,
     [storedKinds, limit, words.join(''), ...wordParameters],
   );
 }
@@ -62,17 +65,20 @@ function buildWholeQuerySql(placeholder: string): string {
     FROM name_terms WHERE ${buildPrefixCondition(placeholder)}`;
 }
 
-function buildWordsSql(placeholders: string[]): string {
-  const conditions = placeholders.map((placeholder) => {
-    const prefixCondition = buildPrefixCondition(placeholder);
+function buildWordsSql(words: string[], firstParameterNumber: number): string {
+  const conditions = words.map((word, index) => {
+    const prefixCondition = buildPrefixCondition(`?${firstParameterNumber + index}`);
+    const ranks = `SELECT rank FROM name_terms WHERE ${prefixCondition}`;
     const codes = `(SELECT code FROM qualifier_terms WHERE ${prefixCondition})`;
     return {
-      ranks: `SELECT rank FROM name_terms WHERE ${prefixCondition}`,
+      candidateRanks: index === 0 || word.length >= MIN_SELECTIVE_WORD_LENGTH ? [ranks] : [],
+      // The unary plus keeps SQLite from looking candidates up by this condition.
+      isInName: `+rank IN (${ranks})`,
       isQualifier: `region_code IN ${codes} OR country_code IN ${codes} OR kind IN ${codes}`,
     };
   });
-  return `SELECT rank, 3 - (${conditions.map(({ ranks }) => `+rank IN (${ranks})`).join(' AND ')}) AS tier
+  return `SELECT rank, 3 - (${conditions.map(({ isInName }) => isInName).join(' AND ')}) AS tier
     FROM places
-    WHERE rank IN (${conditions.map(({ ranks }) => ranks).join(' UNION ALL ')})
-      AND ${conditions.map(({ ranks, isQualifier }) => `(+rank IN (${ranks}) OR ${isQualifier})`).join(' AND ')}`;
+    WHERE rank IN (${conditions.flatMap(({ candidateRanks }) => candidateRanks).join(' UNION ALL ')})
+      AND ${conditions.map(({ isInName, isQualifier }) => `(${isInName} OR ${isQualifier})`).join(' AND ')}`;
 }

@@ -55,7 +55,14 @@ export async function openTiledGrid(
       'SELECT data FROM tiles WHERE grid = ? AND tile_index = ?',
       [name, tileIndex],
     );
-    return row && unzlibSync(row.data, { out: new Uint8Array(layout.tileSize ** 2 * layout.bandCount) });
+    if (!row) return null;
+    const { tileSize, bandCount } = layout;
+    const tile = unzlibSync(row.data, { out: new Uint8Array(tileSize ** 2 * bandCount) });
+    // Each byte is stored as its difference, modulo 256, from the same band of the previous cell.
+    for (let offset = bandCount; offset < tile.length; offset++) {
+      tile[offset] = (tile[offset] ?? 0) + (tile[offset - bandCount] ?? 0);
+    }
+    return tile;
   }
 
   async function readTile(tileIndex: number): Promise<Uint8Array | null> {

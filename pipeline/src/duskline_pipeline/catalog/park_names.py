@@ -10,7 +10,7 @@ from duskline_pipeline.geodesy import compute_distance_km
 SAME_PARK_DISTANCE_KM = 150
 DESIGNATION = re.compile(
     r"^(national park|nationalpark|parque nacional|parc national)( (of|de|du|des|del)\b)? +(d['’])?"
-    r"|[ -](national ?park)$|国立公園$",
+    r"| national park$|[ -]nationalpark$|国立公園$",
     re.IGNORECASE,
 )
 GENERIC_WORDS = {"national", "park", "international", "dark", "sky", "the", "of", "de", "del", "la"}

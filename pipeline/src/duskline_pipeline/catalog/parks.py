@@ -7,10 +7,8 @@ from duskline_pipeline.catalog.place import Place
 from duskline_pipeline.catalog.regions import get_region_code
 from duskline_pipeline.catalog.tables import ParkRow, Rejection, read_park_tables
 from duskline_pipeline.catalog.validation import validate_rows
-from duskline_pipeline.errors import PipelineError
 from duskline_pipeline.geography import Geography, find_time_zone
 from duskline_pipeline.geonames import GeoName, load_australian_features
-from duskline_pipeline.imports import get_park_tables_directory
 from duskline_pipeline.paths import Paths
 
 US_PARK_PROMINENCE = 1_000_000
@@ -23,7 +21,7 @@ def load_park_rows(paths: Paths, geography: Geography) -> tuple[list[ParkRow], l
 
     A GeoNames park that fails validation is dropped without a rejection, since no table has it.
     """
-    table_rows, format_rejections = read_park_tables(get_park_tables_directory(paths))
+    table_rows, format_rejections = read_park_tables(paths.park_tables_directory)
     australian_rows = select_australian_parks(
         load_australian_features(paths.cache_directory), table_rows
     )
@@ -47,13 +45,11 @@ def select_australian_parks(features: list[GeoName], table_rows: list[ParkRow]) 
         for feature in features
         if feature.feature_code == "PRK" and feature.name.endswith(" National Park")
     ]
-    return [row for row in rows if index.find_match(row) is None]
+    table_ids = {row.id for row in table_rows}
+    return [row for row in rows if row.id not in table_ids and index.find_match(row) is None]
 
 
 def convert_park_row(row: ParkRow, geography: Geography) -> Place:
-    time_zone = find_time_zone(row.lat, row.lon)
-    if time_zone is None:
-        raise PipelineError(f"{row.id}: no time zone at {row.lat}, {row.lon}")
     abbreviation = geography.find_state_abbreviation(row.country_code, row.lat, row.lon)
     return Place(
         id=row.id,
@@ -62,7 +58,7 @@ def convert_park_row(row: ParkRow, geography: Geography) -> Place:
         country_code=row.country_code,
         lat=row.lat,
         lon=row.lon,
-        time_zone=time_zone,
+        time_zone=find_time_zone(row.lat, row.lon),
         elevation_m=round(lookup_altitude(row.lat, row.lon)),
         prominence=_get_prominence(row),
         region_code=get_region_code(row.country_code, abbreviation),

@@ -1,4 +1,4 @@
-PRAGMA page_size = 4096;
+PRAGMA page_size = 2048;
 
 CREATE TABLE countries (
   code TEXT PRIMARY KEY,
@@ -58,6 +58,6 @@ CREATE TABLE grids (
 CREATE TABLE tiles (
   grid TEXT NOT NULL REFERENCES grids,
   tile_index INTEGER NOT NULL,
-  data BLOB NOT NULL, -- zlib
+  data BLOB NOT NULL, -- zlib of the differences between consecutive cells, modulo 256
   PRIMARY KEY (grid, tile_index)
 );

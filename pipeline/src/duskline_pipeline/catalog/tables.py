@@ -8,6 +8,7 @@ from pathlib import Path
 from pydantic import BaseModel, ConfigDict, Field, ValidationError
 
 from duskline_pipeline.catalog.place import DarkSkyCategory, ParkKind
+from duskline_pipeline.errors import format_field_errors
 
 EXTRA_VALUES_KEY = "extra_values"
 
@@ -53,7 +54,7 @@ def read_park_tables(directory: Path) -> tuple[list[ParkRow], list[Rejection]]:
                 try:
                     rows.append(ParkRow.model_validate({**values, "country_code": path.stem}))
                 except ValidationError as error:
-                    cause = "; ".join(f"{item['loc'][0]}: {item['msg']}" for item in error.errors())
+                    cause = format_field_errors(error)
                     rejections.append(Rejection(f"{path.name}:{reader.line_num}", cause))
     return rows, rejections
 

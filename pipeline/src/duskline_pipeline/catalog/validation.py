@@ -56,17 +56,17 @@ def _locate_row(row: ParkRow, geography: Geography) -> ParkRow:
     if outline is not None and shapely.contains_xy(outline, row.lon, row.lat):
         return row
 
-    time_zone = find_time_zone(row.lat, row.lon)
+    zone_code = get_zone_country_code(find_time_zone(row.lat, row.lon))
     land_lat, land_lon, distance_km = _find_nearest_land(row, outline)
     containing_code = geography.find_country_code(row.lat, row.lon)
-    is_marine = containing_code is None and (time_zone is None or MARINE_NAME.search(row.name))
+    is_marine = containing_code is None and (zone_code is None or MARINE_NAME.search(row.name))
     if is_marine and distance_km <= MAX_OFFSHORE_KM:
         return row.model_copy(update={"lat": round(land_lat, 4), "lon": round(land_lon, 4)})
-    if distance_km <= OUTLINE_TOLERANCE_KM or get_zone_country_code(time_zone) in country_codes:
+    if distance_km <= OUTLINE_TOLERANCE_KM or zone_code in country_codes:
         return row
 
     position = f"{row.lat}, {row.lon}"
-    if other_code := containing_code or get_zone_country_code(time_zone):
+    if other_code := containing_code or zone_code:
         raise RejectedRowError(f"{position} is in {other_code}, not {row.country_code}")
     raise RejectedRowError(f"{position} is at sea, over {MAX_OFFSHORE_KM} km from the coast")
 

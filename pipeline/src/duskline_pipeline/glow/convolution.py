@@ -5,6 +5,7 @@ from collections.abc import Callable, Iterable
 from dataclasses import dataclass
 
 import numpy as np
+from numpy.typing import NDArray
 from rich.progress import track
 from scipy import fft
 
@@ -28,11 +29,26 @@ class Resolution:
 
 @dataclass(frozen=True)
 class Strip:
-    """A band of source cells around the globe. Rows run north, columns east from -180."""
+    """Source cells around the globe. Rows run north, columns east from -180.
 
-    south: float
-    row_count: int
+    It spans `STRIP_DEGREES` from `inner_south`, plus `margin` rows on both sides whose light
+    reaches the inner rows.
+    """
+
+    inner_south: int
     cells_per_degree: int
+
+    @property
+    def margin(self) -> int:
+        return math.ceil(MAX_DISTANCE_KM / KM_PER_DEGREE * self.cells_per_degree)
+
+    @property
+    def south(self) -> float:
+        return self.inner_south - self.margin / self.cells_per_degree
+
+    @property
+    def row_count(self) -> int:
+        return STRIP_DEGREES * self.cells_per_degree + 2 * self.margin
 
     @property
     def shape(self) -> tuple[int, int]:
@@ -51,6 +67,13 @@ class Strip:
         """One area per row, as a column vector."""
         cell_height_km = KM_PER_DEGREE / self.cells_per_degree
         return np.asarray(cell_height_km**2 * np.cos(np.radians(self.lats)))[:, np.newaxis]
+
+    def locate_cells(
+        self, lats: FloatArray, lons: FloatArray
+    ) -> tuple[NDArray[np.int_], NDArray[np.int_]]:
+        """Return rows and columns; the row of a point outside the strip is out of range."""
+        rows = np.floor((lats - self.south) * self.cells_per_degree).astype(int)
+        return rows, np.floor((lons + 180) * self.cells_per_degree).astype(int) % self.shape[1]
 
 
 @dataclass(frozen=True)
@@ -72,26 +95,25 @@ def convert_ratio_to_mag(ratio: FloatArray) -> FloatArray:
     return np.asarray(NATURAL_SKY_MAG - 2.5 * np.log10(1 + np.maximum(ratio, 0)))
 
 
+def list_strips(resolution: Resolution) -> list[Strip]:
+    cells_per_degree = resolution.source_cells_per_degree
+    return [Strip(south, cells_per_degree) for south in range(SOUTH, NORTH, STRIP_DEGREES)]
+
+
 def build_glow_grid(get_layers: Callable[[Strip], Iterable[Layer]], resolution: Resolution) -> Grid:
     """Return the sky brightness as steps of `MAG_PER_STEP` below `NATURAL_SKY_MAG`."""
-    cells_per_degree = resolution.source_cells_per_degree
-    margin = math.ceil(MAX_DISTANCE_KM / KM_PER_DEGREE * cells_per_degree)
-    inner_row_count = STRIP_DEGREES * cells_per_degree
-    factor = cells_per_degree // resolution.output_cells_per_degree
+    factor = resolution.source_cells_per_degree // resolution.output_cells_per_degree
     strip_mags = []
-    for south in track(range(SOUTH, NORTH, STRIP_DEGREES), "Computing sky glow"):
-        strip = Strip(
-            south - margin / cells_per_degree, inner_row_count + 2 * margin, cells_per_degree
-        )
-        ratio = _convolve_layers(strip, get_layers(strip))[margin : margin + inner_row_count]
-        blocks = ratio.reshape(inner_row_count // factor, factor, -1, factor)
+    for strip in track(list_strips(resolution), "Computing sky glow"):
+        ratio = convolve_layers(strip, get_layers(strip))[strip.margin : -strip.margin]
+        blocks = ratio.reshape(len(ratio) // factor, factor, -1, factor)
         strip_mags.append(convert_ratio_to_mag(blocks.mean(axis=(1, 3))))
     steps = np.rint((NATURAL_SKY_MAG - np.concatenate(strip_mags)) / MAG_PER_STEP)
     return Grid(np.minimum(steps, 255).astype(np.uint8)[:, :, np.newaxis], SOUTH)
 
 
-def _convolve_layers(strip: Strip, layers: Iterable[Layer]) -> FloatArray:
-    """Convolve circularly: columns wrap at ±180°, and the caller discards the wrapped rows."""
+def convolve_layers(strip: Strip, layers: Iterable[Layer]) -> FloatArray:
+    """Return the brightness ratio. The convolution is circular, so only inner rows are valid."""
     shape = (fft.next_fast_len(strip.row_count, real=True), strip.shape[1])
     cell_height_km = KM_PER_DEGREE / strip.cells_per_degree
     cell_width_km = cell_height_km * math.cos(math.radians(strip.lats.mean()))
@@ -106,4 +128,4 @@ def _convolve_layers(strip: Strip, layers: Iterable[Layer]) -> FloatArray:
         if layer.intensity.any():
             kernel[:, near_columns] = compute_kernel(distance_km, layer.source_radius_km)
             spectrum += fft.rfft2(layer.intensity.astype(np.float32), shape) * fft.rfft2(kernel)
-    return fft.irfft2(spectrum, shape)
+    return fft.irfft2(spectrum, shape)[: strip.row_count]

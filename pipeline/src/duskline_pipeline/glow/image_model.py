@@ -28,7 +28,7 @@ IMAGE_GLOW_DATASET = Dataset(
     credit="NASA Earth Observatory, Suomi NPP VIIRS; GeoNames",
     measured_error=MeasuredError(
         statistic="medianAbsolute",
-        value=0.24,
+        value=0.25,
         unit="mag/arcsec²",
         reference="David Lorenz's Light Pollution Atlas 2025",
     ),
@@ -54,8 +54,7 @@ class ImageModel:
         intensity = strip.cell_areas_km2 * (3.73 * light + 26.7 * light**3.59)
         yield Layer(intensity, IMAGE_SOURCE_RADIUS_KM)
 
-        rows = np.floor((self._lats - strip.south) * strip.cells_per_degree).astype(int)
-        columns = np.floor((self._lons + 180) * strip.cells_per_degree).astype(int) % strip.shape[1]
+        rows, columns = strip.locate_cells(self._lats, self._lons)
         for population_class in np.unique(self._classes):
             is_in_class = self._classes == population_class
             selected = is_in_class & (rows >= 0) & (rows < strip.row_count)
