@@ -8,7 +8,8 @@ export interface Coordinates {
 export type PlaceKind = 'nationalPark' | 'darkSite' | 'town' | 'userSpot';
 
 /** DarkSky International's five categories, RASC preserves and Starlight Foundation sites. */
-export type DarkSkyCategory = 'park' | 'reserve' | 'sanctuary' | 'community' | 'urban' | 'preserve' | 'starlight';
+export type DarkSkyCategory =
+  'park' | 'reserve' | 'sanctuary' | 'community' | 'urban' | 'preserve' | 'starlight';
 
 /** What the bundled grids hold for one point. */
 export interface Site {

@@ -30,7 +30,8 @@ export async function openSqlJsDatabase(file?: Uint8Array): Promise<SqlJsDatabas
     execAsync: async (sql) => void database.exec(sql),
     runAsync: async (sql, parameters) => database.run(sql, parameters),
     getAllAsync: async (sql, parameters) => selectRows(sql, parameters),
-    getFirstAsync: async <Row>(sql: string, parameters: SqlValue[]) => selectRows<Row>(sql, parameters)[0] ?? null,
+    getFirstAsync: async <Row>(sql: string, parameters: SqlValue[]) =>
+      selectRows<Row>(sql, parameters)[0] ?? null,
     exportFile: () => database.export(),
   };
 }

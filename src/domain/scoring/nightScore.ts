@@ -18,7 +18,7 @@ import type { NightDate } from '../time/types';
 const { min, round } = Math;
 
 const HEAVY_SMOKE_PM25 = 75;
-const HEAVY_SMOKE_MAX_TOTAL = 40;
+export const HEAVY_SMOKE_MAX_TOTAL = 40;
 /** A part that does not cap is still weak if it rounds to 14 or less. */
 const WEAK_PART_LIMIT = 14.5;
 

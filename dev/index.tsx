@@ -1,0 +1,42 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import { type ReactElement, Suspense, use } from 'react';
+import { Platform } from 'react-native';
+
+import { App } from '@/App';
+import type * as DeviceServices from '@/services/deviceServices';
+import type { Services } from '@/services/services';
+
+import { createBrowserServices } from './browserServices';
+import { DevPanel } from './DevPanel';
+import { applyDevControls } from './standIns/overrides';
+import { applyInitialSettings, exposeTestHandle } from './testHandle';
+
+function createRuntimeServices(): Omit<Services, 'dataApi'> {
+  if (Platform.OS === 'web') return createBrowserServices();
+  // Required on demand, because some native modules throw when a browser evaluates them.
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  const { createDeviceServices } = require('@/services/deviceServices') as typeof DeviceServices;
+  return createDeviceServices();
+}
+
+const services = applyDevControls(createRuntimeServices());
+
+const settingsApplied = applyInitialSettings(services);
+
+function DevApp(): ReactElement {
+  use(settingsApplied);
+  return (
+    <App services={services}>
+      <DevPanel />
+    </App>
+  );
+}
+
+exposeTestHandle(services);
+registerRootComponent(() => (
+  <Suspense>
+    <DevApp />
+  </Suspense>
+));

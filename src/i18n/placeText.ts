@@ -1,0 +1,25 @@
+import { computeBearingDegrees, computeDistanceKm } from '@/domain/geo/distance';
+import { isPointId } from '@/domain/geo/pointId';
+import { type Coordinates, getPlaceName, type Place } from '@/domain/place';
+
+import type { Localizer } from './localizer';
+
+/** The name to show for a place. An unsaved point is named after its nearest town. */
+export function describePlaceName({ t, language }: Localizer, place: Place): string {
+  const name = getPlaceName(place, language);
+  if (!isPointId(place.id)) return name;
+  return name === '' ? t('common.placeKind.point') : t('common.nearTown', { town: name });
+}
+
+export function describePlaceKind({ t }: Localizer, place: Place): string {
+  if (isPointId(place.id)) return t('common.placeKind.point');
+  return t(`common.placeKind.${place.isProtectedArea ? 'protectedArea' : place.kind}`);
+}
+
+/** "142 km WNW", in a straight line. */
+export function describeOffset(localizer: Localizer, from: Coordinates, to: Coordinates): string {
+  return localizer.t('format.offset', {
+    distance: localizer.formatDistance(computeDistanceKm(from, to)),
+    direction: localizer.formatDirection(computeBearingDegrees(from, to), 'short'),
+  });
+}

@@ -1,0 +1,60 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { isMatch } from 'date-fns/isMatch';
+import { createURL } from 'expo-linking';
+
+import type { NightDate } from '@/domain/time/types';
+
+import type { RootStackParams } from './routes';
+
+/** A link's date is dropped unless it is a real date of this century. */
+function parseNightDate(text: string): NightDate | undefined {
+  return /^20\d\d-\d\d-\d\d$/.test(text) && isMatch(text, 'yyyy-MM-dd') ? text : undefined;
+}
+
+const nightParams = { parse: { nightDate: parseNightDate } };
+const nightVisionParser = { isNightVision: (text: string) => text === 'true' };
+
+/** Maps `duskline://` links to routes. A linked screen opens above the tabs, so Back always leads somewhere. */
+export function createLinking(): LinkingOptions<RootStackParams> {
+  return {
+    prefixes: [createURL('/'), 'duskline://'],
+    config: {
+      initialRouteName: 'Tabs',
+      screens: {
+        Tabs: {
+          screens: {
+            Tonight: '',
+            Browse: {
+              initialRouteName: 'Countries',
+              screens: { Countries: 'browse', Country: 'browse/:countryCode' },
+            },
+            Map: 'map',
+            Saved: 'saved',
+            Journal: 'journal',
+          },
+        },
+        Origin: 'origin',
+        Place: { path: 'place/:placeId', ...nightParams },
+        YearPlan: 'place/:placeId/year',
+        Night: { path: 'place/:placeId/night/:nightDate', ...nightParams },
+        Field: 'place/:placeId/field',
+        SkyChart: {
+          path: 'place/:placeId/sky',
+          parse: {
+            ...nightParams.parse,
+            ...nightVisionParser,
+            timeMs: (text: string) => Number(text) || undefined,
+          },
+        },
+        AddSpot: 'saved/add',
+        JournalEditor: { path: 'journal/entry', parse: { ...nightParams.parse, ...nightVisionParser } },
+        Settings: 'settings',
+        RedScreenGuide: 'settings/red-screen',
+        ScoreGuide: 'settings/score',
+        Privacy: 'settings/privacy',
+        DataSources: 'settings/sources',
+        Backup: 'settings/backup',
+      },
+    },
+  };
+}

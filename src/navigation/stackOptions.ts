@@ -1,0 +1,8 @@
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+
+import { useReducedMotion } from '@/state/useReducedMotion';
+
+/** Screens draw their own headers, and fade instead of sliding when motion is reduced. */
+export function useStackOptions(): NativeStackNavigationOptions {
+  return { headerShown: false, freezeOnBlur: true, animation: useReducedMotion() ? 'fade' : 'default' };
+}

@@ -1,0 +1,5 @@
+export interface ClockService {
+  getNowMs(): number;
+}
+
+export const deviceClock: ClockService = { getNowMs: () => Date.now() };
