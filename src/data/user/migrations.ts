@@ -20,5 +20,35 @@ export const USER_MIGRATIONS: readonly string[] = [
     going_closure_ids TEXT,
     created_at TEXT NOT NULL
   );
+
+  CREATE TABLE journal_entries (
+    id TEXT PRIMARY KEY,
+    night_date TEXT NOT NULL,
+    place_id TEXT,
+    place_name TEXT,
+    photo_names TEXT NOT NULL,
+    revision_ids TEXT NOT NULL,
+    created_at TEXT NOT NULL,
+    updated_at TEXT NOT NULL,
+    notes TEXT NOT NULL,
+    search_text TEXT NOT NULL
+  );
+  CREATE INDEX journal_entries_by_date ON journal_entries (night_date, created_at, id);
+
+  CREATE TABLE journal_drafts (
+    id TEXT PRIMARY KEY,
+    night_date TEXT NOT NULL,
+    place_id TEXT,
+    place_name TEXT,
+    photo_names TEXT NOT NULL,
+    updated_at TEXT NOT NULL,
+    notes TEXT NOT NULL
+  );
+
+  -- Not a foreign key, because place_id may also name a catalog place that is not saved.
+  CREATE TRIGGER clear_journal_place AFTER DELETE ON saved_places BEGIN
+    UPDATE journal_entries SET place_id = NULL WHERE place_id = OLD.place_id;
+    UPDATE journal_drafts SET place_id = NULL WHERE place_id = OLD.place_id;
+  END;
   `,
 ];
