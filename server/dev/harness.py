@@ -52,7 +52,7 @@ def create_temporary_database(settings: Settings, purpose: str) -> Iterator[str]
         yield url
     finally:
         with psycopg.connect(get_conninfo(settings), dbname="postgres", autocommit=True) as admin:
-            admin.execute(sql.SQL("DROP DATABASE {} WITH (FORCE)").format(sql.Identifier(name)))
+            admin.execute(sql.SQL("DROP DATABASE {}").format(sql.Identifier(name)))
 
 
 def list_region_ids(count: int) -> list[str]:

@@ -15,19 +15,21 @@ from duskline.errors import ApiError
 from duskline.forecast.router import router as forecast_router
 from duskline.health.router import router as health_router
 from duskline.http.rate_limit import RateLimitMiddleware
+from duskline.http.response_cache import ResponseCache, ResponseCacheMiddleware
 from duskline.logs import configure_logging
 from duskline.parks.router import router as parks_router
 from duskline.schemas import ErrorResponse
-from duskline.services import Services, open_services
+from duskline.services import open_services
 from duskline.updates.channel import listen_for_updates
 from duskline.updates.router import router as updates_router
 from duskline.updates.schemas import FeedUpdate
+from duskline.updates.service import Broadcaster
 
 
-def handle_update(services: Services, update: FeedUpdate) -> None:
+def handle_update(cache: ResponseCache, broadcaster: Broadcaster, update: FeedUpdate) -> None:
     # Invalidation comes first, so that a client that reacts at once gets the new data.
-    services.responses.invalidate_resource(update.feed)
-    services.broadcaster.broadcast_update(update)
+    cache.invalidate_path(f"/{update.feed}")
+    broadcaster.broadcast_update(update)
 
 
 def create_app(
@@ -36,14 +38,15 @@ def create_app(
     """`transport` replaces the network for all upstream calls."""
     settings = settings or load_settings()
     configure_logging(access_log=settings.access_log)
+    response_cache = ResponseCache(settings.response_cache_megabytes * 2**20)
 
     @asynccontextmanager
     async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
         async with open_services(settings, transport) as services:
             app.state.services = services
-            listener = asyncio.create_task(
-                listen_for_updates(get_conninfo(settings), partial(handle_update, services))
-            )
+            app.state.response_cache = response_cache
+            handler = partial(handle_update, response_cache, services.broadcaster)
+            listener = asyncio.create_task(listen_for_updates(get_conninfo(settings), handler))
             yield
             listener.cancel()
             await asyncio.wait([listener])
@@ -61,6 +64,8 @@ def create_app(
         docs=None,
         telemetry={"tracing": False, "metrics": False, "logs": False},
     )
+    app.add_middleware(ResponseCacheMiddleware, cache=response_cache)
+    # Added last, so that it runs first and counts cache hits too.
     app.add_middleware(RateLimitMiddleware, limit_per_minute=settings.rate_limit_per_minute)
 
     @app.exception_handler(ApiError)

@@ -6,7 +6,6 @@ from dataclasses import dataclass
 
 import httpx2
 from sqlalchemy.ext.asyncio import async_sessionmaker
-from starlette.requests import HTTPConnection
 
 from duskline.alerts.service import AlertService, create_alerts_feed
 from duskline.aurora.service import AuroraService, create_aurora_feed
@@ -17,7 +16,6 @@ from duskline.database import create_database_engine
 from duskline.forecast.feeds import create_forecast_feeds
 from duskline.forecast.service import ForecastService
 from duskline.health.service import HealthService
-from duskline.http.response_cache import ResponseCache
 from duskline.monitoring.service import FeedMonitor
 from duskline.parks.catalog import load_parks
 from duskline.parks.feeds import create_park_feeds
@@ -34,7 +32,6 @@ class Services:
     aurora: AuroraService
     parks: ParkService
     health: HealthService
-    responses: ResponseCache
     broadcaster: Broadcaster
 
 
@@ -70,12 +67,5 @@ async def open_services(
             aurora=AuroraService(cache, aurora_feed),
             parks=ParkService(cache, park_feeds),
             health=HealthService(sessions, all_feeds),
-            responses=ResponseCache(settings.response_cache_megabytes * 2**20),
             broadcaster=Broadcaster(),
         )
-
-
-def get_services(connection: HTTPConnection) -> Services:
-    """Routes call this directly: resolving a `Depends` costs as much as a cached response."""
-    services: Services = connection.app.state.services
-    return services

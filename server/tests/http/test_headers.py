@@ -36,6 +36,15 @@ def test_fresh_data_is_cacheable_for_minutes_and_stale_data_for_seconds(start_ap
     assert get_max_age(start_api()) <= 2
 
 
+def test_a_repeated_request_is_answered_from_memory(api, database):
+    expected = api.get(FORECAST_PATH).content
+    database.connection.execute("DELETE FROM cache_entries")
+
+    assert api.get(FORECAST_PATH).content == expected
+    assert database.list_payloads() == []
+    assert api.post(FORECAST_PATH).status_code == 405
+
+
 def test_a_client_must_revalidate_alerts(api):
     assert "max-age=0," in api.get("/alerts?parkCode=yell").headers["Cache-Control"]
 

@@ -1,14 +1,12 @@
 from fastapi import APIRouter, Request, Response
 
 from duskline.aurora.schemas import AuroraGrid
-from duskline.services import get_services
+from duskline.dependencies import ResponseCacheDep, ServicesDep
 
 router = APIRouter()
 
 
 @router.get("/aurora", response_model=AuroraGrid)
-async def get_aurora(request: Request) -> Response:
+async def get_aurora(request: Request, services: ServicesDep, cache: ResponseCacheDep) -> Response:
     """The worldwide aurora probability about an hour ahead."""
-    services = get_services(request)
-    render = services.aurora.render_grid
-    return await services.responses.get_response(request, ("aurora",), render, is_live=True)
+    return await cache.render_response(request, services.aurora.render_grid, is_live=True)

@@ -1,19 +1,29 @@
 """A provider's call quota, counted in PostgreSQL so that all processes share it."""
 
+import logging
 from collections.abc import Mapping, Sequence, Set
 from dataclasses import dataclass
 from datetime import datetime
 
+from cachetools import TTLCache, cached
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from duskline.cache.models import QuotaCounter
 
+logger = logging.getLogger(__name__)
+
 # The fraction of each window at which calls for ordinary keys stop. Scheduled refreshes stop
 # first, to leave calls for waiting users. The remainder is reserved for priority keys.
 SCHEDULED_SHARE = 0.5
 ON_DEMAND_SHARE = 0.85
+
+
+@cached(TTLCache(maxsize=1, ttl=60))
+def log_exhausted_quota() -> None:
+    """Log at most one line a minute."""
+    logger.warning("The upstream quota is exhausted; fetches are deferred to the next window")
 
 
 @dataclass(frozen=True)
@@ -38,6 +48,8 @@ class Quota:
                 for counter in counters
             ):
                 granted_keys.append(key)
+        if len(granted_keys) < len(keys) and not is_scheduled:
+            log_exhausted_quota()
         for counter in counters:
             counter.call_count += len(granted_keys)
         return granted_keys

@@ -4,6 +4,7 @@ from typing import Annotated
 from fastapi import APIRouter, Query, Request, Response
 from pydantic import AfterValidator
 
+from duskline.dependencies import ResponseCacheDep, ServicesDep
 from duskline.forecast.regions import (
     MAX_REGION_COUNT,
     REGION_ID_PATTERN,
@@ -11,7 +12,6 @@ from duskline.forecast.regions import (
     validate_region_id_list,
 )
 from duskline.forecast.schemas import FeedSelection, ForecastBatch, ForecastCache
-from duskline.services import get_services
 
 router = APIRouter()
 
@@ -39,19 +39,25 @@ RegionIdList = Annotated[
 
 @router.get("/forecast", response_model=ForecastCache)
 async def get_forecast(
-    request: Request, region_id: RegionId, feeds: FeedSelection = "forecast,smoke"
+    request: Request,
+    services: ServicesDep,
+    cache: ResponseCacheDep,
+    region_id: RegionId,
+    feeds: FeedSelection = "forecast,smoke",
 ) -> Response:
     """Hourly weather and smoke for one cell."""
-    services = get_services(request)
     render = partial(services.forecast.render_forecast, region_id, feeds)
-    return await services.responses.get_response(request, ("forecast", region_id, feeds), render)
+    return await cache.render_response(request, render)
 
 
 @router.get("/forecasts", response_model=ForecastBatch)
 async def get_forecasts(
-    request: Request, region_ids: RegionIdList, feeds: FeedSelection = "forecast,smoke"
+    request: Request,
+    services: ServicesDep,
+    cache: ResponseCacheDep,
+    region_ids: RegionIdList,
+    feeds: FeedSelection = "forecast,smoke",
 ) -> Response:
     """The columns that scoring needs for many cells, in request order. 503 if none has data."""
-    services = get_services(request)
     render = partial(services.forecast.render_batch, region_ids.split(","), feeds)
-    return await services.responses.get_response(request, ("forecasts", region_ids, feeds), render)
+    return await cache.render_response(request, render)

@@ -3,10 +3,10 @@ from typing import Annotated
 
 from fastapi import APIRouter, Path, Request, Response
 
+from duskline.dependencies import ResponseCacheDep, ServicesDep
 from duskline.parks.catalog import get_park_by_code
 from duskline.parks.schemas import UsParkInfo
 from duskline.schemas import ErrorResponse
-from duskline.services import get_services
 
 router = APIRouter()
 
@@ -15,10 +15,12 @@ router = APIRouter()
     "/parks/{parkCode}", response_model=UsParkInfo, responses={404: {"model": ErrorResponse}}
 )
 async def get_park(
-    request: Request, park_code: Annotated[str, Path(alias="parkCode", examples=["yell"])]
+    request: Request,
+    services: ServicesDep,
+    cache: ResponseCacheDep,
+    park_code: Annotated[str, Path(alias="parkCode", examples=["yell"])],
 ) -> Response:
     """Viewing spots, programs, campgrounds and sky measurements of a US national park."""
-    services = get_services(request)
     park = get_park_by_code(park_code)
     render = partial(services.parks.render_park, park)
-    return await services.responses.get_response(request, ("parks", park.code), render)
+    return await cache.render_response(request, render)

@@ -3,7 +3,7 @@ from contextlib import suppress
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
 
-from duskline.services import get_services
+from duskline.dependencies import ServicesDep
 
 router = APIRouter()
 
@@ -15,9 +15,9 @@ async def forward_messages(queue: asyncio.Queue[str], websocket: WebSocket) -> N
 
 
 @router.websocket("/updates")
-async def stream_updates(websocket: WebSocket) -> None:
+async def stream_updates(websocket: WebSocket, services: ServicesDep) -> None:
     """Send a `FeedUpdate` whenever alerts or aurora change. Clients send nothing."""
-    broadcaster = get_services(websocket).broadcaster
+    broadcaster = services.broadcaster
     if broadcaster.is_full:
         await websocket.close(status.WS_1013_TRY_AGAIN_LATER)
         return
