@@ -1,8 +1,9 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import { isMatch } from 'date-fns/isMatch';
-import { createURL } from 'expo-linking';
+import { addEventListener, createURL, getLinkingURL } from 'expo-linking';
 
 import type { NightDate } from '@/domain/time/types';
+import type { Services } from '@/services/services';
 
 import type { RootStackParams } from './routes';
 
@@ -14,10 +15,26 @@ function parseNightDate(text: string): NightDate | undefined {
 const nightParams = { parse: { nightDate: parseNightDate } };
 const nightVisionParser = { isNightVision: (text: string) => text === 'true' };
 
-/** Maps `duskline://` links to routes. A linked screen opens above the tabs, so Back always leads somewhere. */
-export function createLinking(): LinkingOptions<RootStackParams> {
+const SCHEME_PREFIX = 'duskline://';
+
+const createAppUrl = (path: string): string => SCHEME_PREFIX + path.slice(1);
+
+/** Maps `duskline://` links and notification taps to routes. A linked screen opens above the tabs, so Back always leads somewhere. */
+export function createLinking({ notifications }: Services): LinkingOptions<RootStackParams> {
   return {
-    prefixes: [createURL('/'), 'duskline://'],
+    prefixes: [createURL('/'), SCHEME_PREFIX],
+    getInitialURL() {
+      const launchPath = notifications.takeLaunchPath();
+      return launchPath === null ? getLinkingURL() : createAppUrl(launchPath);
+    },
+    subscribe(listener) {
+      const linkSubscription = addEventListener('url', ({ url }) => listener(url));
+      const unsubscribeFromTaps = notifications.subscribeToTaps((path) => listener(createAppUrl(path)));
+      return () => {
+        linkSubscription.remove();
+        unsubscribeFromTaps();
+      };
+    },
     config: {
       initialRouteName: 'Tabs',
       screens: {

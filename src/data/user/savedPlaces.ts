@@ -1,17 +1,9 @@
 import type { Coordinates } from '@/domain/place';
-import type { NightDate } from '@/domain/time/types';
+import type { Trip } from '@/domain/trip';
 
 import type { SqlDatabase } from '../sql';
 
 export const DEFAULT_REMINDER_THRESHOLD = 70;
-
-/** A planned night, with the conditions that the user last saw, so that a change can be pointed out. */
-export interface Trip {
-  nightDate: NightDate;
-  seenTotal: number;
-  /** Null when closures were unknown. */
-  seenClosureIds: string[] | null;
-}
 
 /** Holds the name and coordinates too, so that it outlives a row removed from the catalog. */
 export interface SavedPlaceRecord extends Coordinates {
