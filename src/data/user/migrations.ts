@@ -21,6 +21,12 @@ export const USER_MIGRATIONS: readonly string[] = [
     created_at TEXT NOT NULL
   );
 
+  CREATE TABLE saved_sites (
+    place_id TEXT PRIMARY KEY REFERENCES saved_places ON DELETE CASCADE,
+    catalog_sha256 TEXT NOT NULL,
+    site TEXT NOT NULL
+  );
+
   CREATE TABLE journal_entries (
     id TEXT PRIMARY KEY,
     night_date TEXT NOT NULL,
