@@ -8,7 +8,7 @@ import { MINUTE_MS } from '../time/units';
 const STEP_MS = 10 * MINUTE_MS;
 const MIN_RELATIVE_QUALITY = 0.85;
 const OVERCAST_CLOUD_PCT = 90;
-const BRIGHT_MOON_ILLUMINATION = 0.5;
+export const BRIGHT_MOON_ILLUMINATION = 0.5;
 
 interface Step extends Interval {
   cloudPct: number;

@@ -28,6 +28,11 @@ function getProbabilityPct(grid: AuroraForecast, location: Coordinates): number 
   return grid.cells.find((cell) => cell.lat === lat && normalizeLongitude(cell.lon) === lon)?.prob ?? 0;
 }
 
+/** True when a grid could put the aurora on the list, so that it is worth requesting. */
+export function canListAurora(context: NightContext, nowMs: number): boolean {
+  return findAurora(context, null, nowMs).status === 'unknown';
+}
+
 export function findAurora(
   { place, night, nauticalNight }: NightContext,
   grid: AuroraForecast | null,

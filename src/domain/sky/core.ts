@@ -1,15 +1,32 @@
 import { convertVectorToHorizontal } from './coordinates';
 import { getMoonDirection, getTrackDirection } from './tracks';
-import type { AltitudeSample, CoreItem, CoreVisibility, NightContext } from './types';
+import type { AltitudeSample, CoreItem, CoreVisibility, NightContext, SkyPlace } from './types';
 import { findHighestViewing } from './viewing';
 import { getEphemerisSegment } from '../astronomy/ephemeris';
 import { computeCoreWindow, type CoreWindow } from '../astronomy/milkyWayCore';
+import { computeNight } from '../astronomy/night';
+import type { NightLocation } from '../astronomy/types';
 import { getDurationMs } from '../time/interval';
-import type { Interval } from '../time/types';
+import { addNights } from '../time/nightDate';
+import type { Interval, NightDate } from '../time/types';
 
 const CURVE_SEGMENT_COUNT = 48;
 /** The Milky Way disappears in a sky brighter than this, in mag/arcsec²: about Bortle class 7. */
 const MIN_MILKY_WAY_GLOW_MAG = 19;
+const WEEKS_PER_YEAR = 52;
+
+export function isMilkyWayHiddenByGlow({ glowMag }: SkyPlace): boolean {
+  return glowMag < MIN_MILKY_WAY_GLOW_MAG;
+}
+
+/** A night in the first week after `nightDate` with the core 10° high in true darkness; null if a year has none. */
+export function findCoreReturn(location: NightLocation, nightDate: NightDate): NightDate | null {
+  for (let weekCount = 1; weekCount <= WEEKS_PER_YEAR; weekCount++) {
+    const night = computeNight(location, addNights(nightDate, 7 * weekCount));
+    if (computeCoreWindow(location, night).visibleIntervals.length > 0) return night.nightDate;
+  }
+  return null;
+}
 
 function getVisibility({ place, night, epochMs }: NightContext, coreWindow: CoreWindow): CoreVisibility {
   if (!coreWindow.canReachMinAltitude) return { status: 'neverHighEnough', viewing: null };
@@ -41,7 +58,7 @@ export function computeCoreItem(context: NightContext, curveWindow: Interval): C
     targetId: 'core',
     ...getVisibility(context, coreWindow),
     moonFreeHours: coreWindow.moonFreeHours,
-    isHiddenByGlow: context.place.glowMag < MIN_MILKY_WAY_GLOW_MAG,
+    isHiddenByGlow: isMilkyWayHiddenByGlow(context.place),
     altitudeCurve: sampleAltitudes(context, curveWindow),
   };
 }

@@ -8,6 +8,7 @@ import { findBestViewing, findTimesAbove, NAUTICAL_SUN_DEGREES } from './viewing
 import { computeAltitude, createObserver } from '../astronomy/altitude';
 import { getEphemerisSegment } from '../astronomy/ephemeris';
 import { RADIANS_PER_DEGREE } from '../geo/angle';
+import { BRIGHT_MOON_ILLUMINATION } from '../scoring/bestHours';
 import { computeLimitingMag } from '../scoring/skyBrightness';
 import { containsTime } from '../time/interval';
 import { countNightsBetween } from '../time/nightDate';
@@ -19,7 +20,6 @@ const DARK_SUN_DEGREES = -18;
 const NAUTICAL_TWILIGHT_PENALTY_MAG = 1.5;
 /** A lower rate cannot be told from sporadic meteors, so it is listed only on the peak night. */
 const MIN_LISTED_RATE = 3;
-const BRIGHT_MOON_ILLUMINATION = 0.5;
 
 function getMoonlight({ night }: NightContext, timeMs: number): number {
   return night.moonUpIntervals.some((interval) => containsTime(interval, timeMs))

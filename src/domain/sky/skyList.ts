@@ -7,7 +7,7 @@ import { listMeteorShowers } from './meteorShowers';
 import { listVisiblePlanets } from './planets';
 import { listSights } from './sights';
 import type { SkyList, SkyPlace } from './types';
-import { createNightContext } from './viewing';
+import { createNightContext, getObservingWindow } from './viewing';
 import type { NightScore } from '../scoring/types';
 
 export interface SkyListRequest {
@@ -25,10 +25,7 @@ export interface SkyListRequest {
 export function computeSkyList({ place, score, catalog, nowMs, auroraGrid = null }: SkyListRequest): SkyList {
   const { night } = score;
   const context = createNightContext(place, night);
-  const window = {
-    startMs: night.sunsetMs ?? night.span.startMs,
-    endMs: night.sunriseMs ?? night.span.endMs,
-  };
+  const window = getObservingWindow(night);
   const eclipse = findEclipseItem(context);
   const aurora = findAurora(context, auroraGrid, nowMs);
   const planets = listVisiblePlanets(context, catalog);

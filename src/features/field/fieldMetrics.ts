@@ -1,0 +1,2 @@
+/** Large enough for a gloved finger. */
+export const FIELD_TOUCH_SIZE = 60;
