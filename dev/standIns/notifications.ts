@@ -1,8 +1,6 @@
 import type { LocalNotification, NotificationsService } from '@/services/notifications';
 import type { PermissionState } from '@/services/permission';
 
-import { devControls } from '../controls';
-
 declare global {
   /** Lets end-to-end tests and the debugger read and tap the scheduled notifications. */
   var dusklineNotifications: { scheduled: readonly LocalNotification[]; tap(path: string): void };
@@ -18,7 +16,7 @@ function openPath(path: string): void {
 export function createBrowserNotifications(): NotificationsService {
   let permission: PermissionState = 'undetermined';
   globalThis.dusklineNotifications = { scheduled: [], tap: openPath };
-  return overrideNotifications({
+  return {
     setChannelName: async () => undefined,
     getPermission: async () => permission,
     requestPermission: async () => (permission = 'granted'),
@@ -27,18 +25,5 @@ export function createBrowserNotifications(): NotificationsService {
     },
     takeLaunchPath: () => null,
     subscribeToTaps: () => () => undefined,
-  });
-}
-
-/** Makes `notifications` defer to the `notificationPermission` control where that is set. */
-export function overrideNotifications(notifications: NotificationsService): NotificationsService {
-  return {
-    ...notifications,
-    getPermission: async () => devControls.getState().notificationPermission ?? notifications.getPermission(),
-    async requestPermission() {
-      if (devControls.getState().notificationPermission === 'undetermined')
-        devControls.setState({ notificationPermission: 'granted' });
-      return devControls.getState().notificationPermission ?? notifications.requestPermission();
-    },
   };
 }

@@ -2,6 +2,7 @@ import { createDataApi } from '@/data/api/dataApi';
 import type { ClockService } from '@/services/clock';
 import type { LocationService } from '@/services/location';
 import type { NetworkService } from '@/services/network';
+import type { NotificationsService } from '@/services/notifications';
 import type { Services } from '@/services/services';
 
 import { getDevApiUrl } from '../apiUrl';
@@ -17,6 +18,18 @@ function overrideLocation(location: LocationService): LocationService {
       return devControls.getState().locationPermission ?? location.requestPermission();
     },
     getPosition: async (accuracy) => devControls.getState().position ?? location.getPosition(accuracy),
+  };
+}
+
+function overrideNotifications(notifications: NotificationsService): NotificationsService {
+  return {
+    ...notifications,
+    getPermission: async () => devControls.getState().notificationPermission ?? notifications.getPermission(),
+    async requestPermission() {
+      if (devControls.getState().notificationPermission === 'undetermined')
+        devControls.setState({ notificationPermission: 'granted' });
+      return devControls.getState().notificationPermission ?? notifications.requestPermission();
+    },
   };
 }
 
@@ -50,6 +63,7 @@ export function applyDevControls(services: Omit<Services, 'dataApi'>): Services 
     dataApi: createDataApi(getDevApiUrl(), createDevApiAdapter(clock)),
     location: overrideLocation(services.location),
     network: overrideNetwork(services.network),
+    notifications: overrideNotifications(services.notifications),
     system: {
       ...services.system,
       getPreferences: () => ({ ...services.system.getPreferences(), ...devControls.getState().preferences }),

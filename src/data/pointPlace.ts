@@ -1,18 +1,14 @@
 import { parsePointId } from '@/domain/geo/pointId';
 import { getRegionId } from '@/domain/geo/regionId';
-import type { Coordinates, Place } from '@/domain/place';
+import type { Coordinates, Place, Site } from '@/domain/place';
 
 import type { Catalog } from './catalog/catalog';
 
 /** The grid ends at 60° S and 80° N, where there are no towns, so a natural sky is assumed beyond it. */
 const ASSUMED_GLOW_MAG = 22;
 
-/** Builds a place that is not in the catalog from the bundled grids. Its forecast cell is 0.1°. */
-export async function createSpotPlace(
-  catalog: Catalog,
-  spot: Coordinates & Pick<Place, 'id' | 'name'>,
-): Promise<Place> {
-  const site = await catalog.describeSite(spot);
+/** Builds a place that is not in the catalog from the grids' values for it. Its forecast cell is 0.1°. */
+export function buildSpotPlace(spot: Coordinates & Pick<Place, 'id' | 'name'>, site: Site): Place {
   return {
     id: spot.id,
     kind: 'userSpot',
@@ -43,6 +39,9 @@ export async function createPointPlace(catalog: Catalog, placeId: string): Promi
   if (!point) return null;
 
   const town = await catalog.findNearestTown(point);
-  const place = await createSpotPlace(catalog, { ...point, id: placeId, name: town?.name ?? '' });
+  const place = buildSpotPlace(
+    { ...point, id: placeId, name: town?.name ?? '' },
+    await catalog.describeSite(point),
+  );
   return { ...place, localNames: town?.localNames ?? {}, regionId: getRegionId(point, 0.5) };
 }

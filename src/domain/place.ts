@@ -27,6 +27,8 @@ export interface Place extends Coordinates {
   name: string;
   /** Names that differ from `name`, by language. */
   localNames: Partial<Record<Language, string>>;
+  /** True when the user chose `name`. */
+  isRenamed?: boolean;
   /** ISO 3166-1 alpha-2 code, or an empty string for a user spot. */
   countryCode: string;
   /** State or province. */

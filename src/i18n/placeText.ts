@@ -4,10 +4,10 @@ import { type Coordinates, getPlaceName, type Place } from '@/domain/place';
 
 import type { Localizer } from './localizer';
 
-/** The name to show for a place. An unsaved point is named after its nearest town. */
+/** The name to show for a place. A point is named after its nearest town until the user renames it. */
 export function describePlaceName({ t, language }: Localizer, place: Place): string {
   const name = getPlaceName(place, language);
-  if (!isPointId(place.id)) return name;
+  if (!isPointId(place.id) || place.isRenamed) return name;
   return name === '' ? t('common.placeKind.point') : t('common.nearTown', { town: name });
 }
 

@@ -63,7 +63,8 @@ export function createLinking({ notifications }: Services): LinkingOptions<RootS
             timeMs: (text: string) => Number(text) || undefined,
           },
         },
-        AddSpot: 'saved/add',
+        // Only the map passes `coordinates`; in a link it would be a string.
+        AddSpot: { path: 'saved/add', parse: { coordinates: () => undefined } },
         JournalEditor: { path: 'journal/entry', parse: { ...nightParams.parse, ...nightVisionParser } },
         Settings: 'settings',
         RedScreenGuide: 'settings/red-screen',

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { Catalog } from '@/data/catalog/catalog';
 import type { Database } from '@/data/database';
-import { createSpotPlace } from '@/data/pointPlace';
+import { buildSpotPlace } from '@/data/pointPlace';
 import {
   DEFAULT_REMINDER_THRESHOLD,
   deleteSavedPlace,
@@ -10,8 +10,9 @@ import {
   type SavedPlaceRecord,
   writeSavedPlace,
 } from '@/data/user/savedPlaces';
+import { readSavedSites, writeSavedSites } from '@/data/user/savedSites';
 import { writeSettings } from '@/data/user/settings';
-import type { Place } from '@/domain/place';
+import type { Place, Site } from '@/domain/place';
 import type { ClockService } from '@/services/clock';
 
 import type { SettingsController } from './settings';
@@ -39,17 +40,36 @@ interface Dependencies {
   clock: ClockService;
 }
 
-async function resolveRecords(catalog: Catalog, records: SavedPlaceRecord[]): Promise<SavedPlace[]> {
+function joinRecord(record: SavedPlaceRecord, place: Place): SavedPlace {
+  const { name, isRenamed } = record;
+  return { ...record, place: isRenamed ? { ...place, name, localNames: {}, isRenamed } : place };
+}
+
+async function loadSavedPlaces(database: Database, catalog: Catalog): Promise<SavedPlace[]> {
+  const [records, storedSites] = await Promise.all([readSavedPlaces(database), readSavedSites(database)]);
   const catalogPlaces = await catalog.getPlaces(records.map((record) => record.placeId));
   const catalogPlacesById = new Map(catalogPlaces.map((place) => [place.id, place]));
-  return Promise.all(
-    records.map(async (record) => {
-      const place =
-        catalogPlacesById.get(record.placeId) ??
-        (await createSpotPlace(catalog, { ...record, id: record.placeId }));
-      return { ...record, place: record.isRenamed ? { ...place, name: record.name, localNames: {} } : place };
-    }),
-  );
+  const newSites = new Map<string, Site>();
+
+  async function resolveSpot(record: SavedPlaceRecord): Promise<Place> {
+    const site = storedSites.get(record.placeId) ?? (await catalog.describeSite(record));
+    if (!storedSites.has(record.placeId)) newSites.set(record.placeId, site);
+    return buildSpotPlace({ ...record, id: record.placeId }, site);
+  }
+
+  const savedPlaces: SavedPlace[] = [];
+  // One at a time, so that neighbouring spots share their decoded tiles.
+  for (const record of records) {
+    savedPlaces.push(
+      joinRecord(record, catalogPlacesById.get(record.placeId) ?? (await resolveSpot(record))),
+    );
+  }
+  // With a full disk the sites are computed again at the next start.
+  if (newSites.size > 0)
+    await database
+      .runTransaction((transaction) => writeSavedSites(transaction, newSites))
+      .catch(() => undefined);
+  return savedPlaces;
 }
 
 export async function createSavedPlaces(dependencies: Dependencies): Promise<SavedPlacesController> {
@@ -57,7 +77,7 @@ export async function createSavedPlaces(dependencies: Dependencies): Promise<Sav
   const store = createStore<{ savedPlaces: SavedPlace[] }>(() => ({ savedPlaces: [] }));
 
   async function reload(): Promise<void> {
-    store.setState({ savedPlaces: await resolveRecords(catalog, await readSavedPlaces(database)) });
+    store.setState({ savedPlaces: await loadSavedPlaces(database, catalog) });
   }
 
   function createRecord(place: Place): SavedPlaceRecord {
@@ -81,6 +101,9 @@ export async function createSavedPlaces(dependencies: Dependencies): Promise<Sav
     reload,
 
     async save(place, changes = {}) {
+      const knownPlace = store.getState().savedPlaces.find((saved) => saved.placeId === place.id)?.place;
+      // Everything that can fail comes before the commit, so a rejected save has changed nothing.
+      const site = !knownPlace && place.kind === 'userSpot' ? await catalog.describeSite(place) : null;
       const record = await database.runTransaction(async (transaction) => {
         const current = (await readSavedPlaces(transaction, place.id))[0] ?? createRecord(place);
         const changed = {
@@ -89,13 +112,14 @@ export async function createSavedPlaces(dependencies: Dependencies): Promise<Sav
           isRenamed: current.isRenamed || changes.name !== undefined,
         };
         await writeSavedPlace(transaction, changed);
+        if (site) await writeSavedSites(transaction, new Map([[place.id, site]]));
         return changed;
       });
-      const resolved = await resolveRecords(catalog, [record]);
+      const resolved = joinRecord(record, knownPlace ?? (site ? buildSpotPlace(place, site) : place));
       store.setState(({ savedPlaces }) => ({
         savedPlaces: savedPlaces.some((saved) => saved.placeId === place.id)
-          ? savedPlaces.flatMap((saved) => (saved.placeId === place.id ? resolved : [saved]))
-          : [...savedPlaces, ...resolved],
+          ? savedPlaces.map((saved) => (saved.placeId === place.id ? resolved : saved))
+          : [...savedPlaces, resolved],
       }));
     },
 

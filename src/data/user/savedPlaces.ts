@@ -46,8 +46,8 @@ export async function readSavedPlaces(
   placeId?: string,
 ): Promise<SavedPlaceRecord[]> {
   const rows = await database.getAllAsync<SavedPlaceRow>(
-    'SELECT * FROM saved_places WHERE place_id = coalesce(?, place_id) ORDER BY rowid',
-    [placeId ?? null],
+    `SELECT * FROM saved_places ${placeId === undefined ? 'ORDER BY rowid' : 'WHERE place_id = ?'}`,
+    placeId === undefined ? [] : [placeId],
   );
   return rows.map((row) => ({
     placeId: row.place_id,

@@ -1,11 +1,11 @@
 import { getNightSpan } from '../astronomy/nightSpan';
+import { UPCOMING_NIGHT_COUNT } from '../planningHorizon';
 import type { NightScore, ScorablePlace } from '../scoring/types';
 import { addNights, getUtcMidnightMs, listNightDates } from '../time/nightDate';
 import { getLocalDate, getUtcOffsetMs } from '../time/timeZone';
 import type { NightDate } from '../time/types';
 import { DAY_MS, HOUR_MS } from '../time/units';
 
-const HORIZON_DAY_COUNT = 14;
 /** iOS keeps only this many pending notifications. */
 const MAX_REMINDER_COUNT = 64;
 const NOON_MS = 12 * HOUR_MS;
@@ -55,7 +55,7 @@ export function listReminderCandidates<Place extends ScorablePlace>(
   // The place's date can be a day behind or ahead of the device's.
   const nightDates = new Set(
     remindersOn
-      ? listNightDates(addNights(getLocalDate(deviceTimeZone, nowMs), -1), HORIZON_DAY_COUNT + 3)
+      ? listNightDates(addNights(getLocalDate(deviceTimeZone, nowMs), -1), UPCOMING_NIGHT_COUNT + 3)
       : [],
   );
   if (trip) nightDates.add(trip.nightDate);
@@ -63,7 +63,7 @@ export function listReminderCandidates<Place extends ScorablePlace>(
   return [...nightDates].flatMap((nightDate) => {
     const isTrip = nightDate === trip?.nightDate;
     const timeMs = getReminderTimeMs(place, nightDate, deviceTimeZone);
-    if (timeMs <= nowMs || (!isTrip && timeMs > nowMs + HORIZON_DAY_COUNT * DAY_MS)) return [];
+    if (timeMs <= nowMs || (!isTrip && timeMs > nowMs + UPCOMING_NIGHT_COUNT * DAY_MS)) return [];
     const score = getScore(place, nightDate);
     return isTrip || score.total >= threshold ? [{ timeMs, place, score, isTrip }] : [];
   });

@@ -10,6 +10,7 @@ export const saved = {
   filter: 'Find a saved place',
   noMatch: 'No saved place matches “{{query}}”.',
   empty: {
+    overline: 'No places yet',
     title: 'Keep your dark places',
     message: 'Save your backyard, a pull-off or a park, and hear when a good night is coming.',
   },
@@ -83,8 +84,6 @@ export const saved = {
     ownSpot: 'Or add your own spot',
     usePosition: 'Where I am now',
     usePositionHint: 'Works without a signal',
-    typeCoordinates: 'Type coordinates',
-    typeCoordinatesHint: 'Or paste a map link',
     useMap: 'Pick on the map',
     useMapHint: 'Touch and hold the spot on the map',
     denied: 'Location is off for Duskline. Allow it, or add the spot another way.',
@@ -93,7 +92,10 @@ export const saved = {
     privacy:
       'Spots stay on this phone. Forecasts are requested for a position rounded to about {{distance}}.',
     change: 'Choose another place',
+    // {{offset}} is a distance and a direction, such as "12 km WNW".
+    fromTown: '{{offset}} of {{town}}',
     save: 'Save place',
+    saved: 'Saved {{place}}.',
     alreadySaved: 'This place is already in Saved.',
     water: 'This point seems to be on water. If that’s wrong, check the signs and that latitude comes first.',
     discard: {
@@ -105,7 +107,7 @@ export const saved = {
   coordinates: {
     label: 'Latitude and longitude',
     hint: 'For example 44.4287, −110.5885 or 44°25′43″N 110°35′19″W, or a map link.',
-    preview: 'Show the score',
+    preview: 'Preview this spot',
     // {{latDirection}} and {{lonDirection}} are compass letters.
     position: '{{lat}}° {{latDirection}}, {{lon}}° {{lonDirection}}',
     problem: {

@@ -1,0 +1,48 @@
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '@/components/Button';
+import { TextField } from '@/components/TextField';
+import { type CoordinateProblem, parseCoordinates } from '@/domain/geo/parseCoordinates';
+import type { Coordinates } from '@/domain/place';
+import { useLocalizer, useServices } from '@/state/RuntimeContext';
+
+interface CoordinateFormProps {
+  text: string;
+  onChangeText(text: string): void;
+  onSubmit(coordinates: Coordinates): void;
+}
+
+export function CoordinateForm({ text, onChangeText, onSubmit }: CoordinateFormProps): ReactElement {
+  const { t, language } = useLocalizer();
+  const { system } = useServices();
+  const [problem, setProblem] = useState<CoordinateProblem | null>(null);
+
+  function submit(): void {
+    const result = parseCoordinates(text, language);
+    if ('coordinates' in result) return onSubmit(result.coordinates);
+    setProblem(result.problem);
+    system.announce(t(`saved.coordinates.problem.${result.problem}`));
+  }
+
+  return (
+    <>
+      <TextField
+        label={t('saved.coordinates.label')}
+        hint={t('saved.coordinates.hint')}
+        error={problem && t(`saved.coordinates.problem.${problem}`)}
+        value={text}
+        // The numeric keypads lack the minus sign, the separators or the compass letters.
+        keyboardType="numbers-and-punctuation"
+        autoCorrect={false}
+        autoCapitalize="characters"
+        enterKeyHint="go"
+        onChangeText={(value) => {
+          setProblem(null);
+          onChangeText(value);
+        }}
+        onSubmitEditing={submit}
+      />
+      <Button variant="secondary" label={t('saved.coordinates.preview')} onPress={submit} />
+    </>
+  );
+}
