@@ -1,31 +1,7 @@
 import { convertEquatorialToVector } from '@/domain/sky/coordinates';
+import type { ChartLayers, MilkyWayBlobs, PointLayer, StarField } from '@/domain/skyChart/layers';
 
 import { getSkyCatalog } from './skyCatalog';
-
-/** `directions` holds x, y and z of a J2000 unit vector for each point. */
-interface PointLayer {
-  count: number;
-  directions: Float32Array;
-}
-
-/** Brightest first, so the stars up to any limiting magnitude are a prefix. */
-export interface StarField extends PointLayer {
-  magnitudes: Float32Array;
-  /** B−V: about −0.3 for blue stars, 0.65 for the Sun and 1.8 for red stars. */
-  colorIndexes: Float32Array;
-}
-
-/**
- * Round blobs whose sum is the Milky Way's brightness, with about 1 at its brightest.
- * A blob adds `intensity × exp(−4.5 × (distance / radius)²)`, which has faded to 1% at its radius.
- */
-export interface MilkyWayBlobs extends PointLayer {
-  radiiDegrees: Float32Array;
-  intensities: Float32Array;
-}
-
-/** Points 2n and 2n + 1 are the ends of line segment n. */
-export type ConstellationSegments = PointLayer;
 
 type Point = readonly [raDeg: number, decDeg: number, ...values: number[]];
 
@@ -56,9 +32,17 @@ export const getMilkyWayBlobs = loadOnFirstUse((): MilkyWayBlobs => {
   return { ...createPointLayer(rows), radiiDegrees: readColumn(rows, 2), intensities: readColumn(rows, 3) };
 });
 
-export const getConstellationSegments = loadOnFirstUse((): ConstellationSegments => {
+export const getConstellationSegments = loadOnFirstUse((): PointLayer => {
   const polylines = getSkyCatalog().constellations.flatMap(({ lines }) => lines);
   return createPointLayer(
     polylines.flatMap((line) => line.slice(1).flatMap((end, index) => [line[index]!, end])),
   );
 });
+
+export function getChartLayers(): ChartLayers {
+  return {
+    stars: getStarField(),
+    milkyWay: getMilkyWayBlobs(),
+    constellationSegments: getConstellationSegments(),
+  };
+}

@@ -1,0 +1,24 @@
+import { createLevelOrientation } from '@/domain/skyChart/orientation';
+import type { HorizontalPosition } from '@/domain/sky/coordinates';
+import type { MotionAccess, MotionService } from '@/services/motion';
+
+declare global {
+  /** Set by a test before it opens the chart. Without it the browser has no sensors. */
+  var motionAccess: MotionAccess | undefined;
+  interface WindowEventMap {
+    /** Dispatched by a test: where the phone points, relative to magnetic north. */
+    phonepointing: CustomEvent<HorizontalPosition>;
+  }
+}
+
+export function createBrowserMotion(): MotionService {
+  return {
+    requestAccess: async () => globalThis.motionAccess ?? 'unavailable',
+    subscribe(listener) {
+      const handlePointing = ({ detail }: WindowEventMap['phonepointing']): void =>
+        listener(createLevelOrientation(detail));
+      window.addEventListener('phonepointing', handlePointing);
+      return () => window.removeEventListener('phonepointing', handlePointing);
+    },
+  };
+}

@@ -1,0 +1,1 @@
+export { createDeviceSpeech as createBrowserSpeech } from '@/services/speech';
