@@ -1,0 +1,125 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { Chip } from '@/components/Chip';
+import { Icon } from '@/components/Icon';
+import { CapLine } from '@/components/score/CapLine';
+import { ScoreRing } from '@/components/score/ScoreRing';
+import { ScreenTitle } from '@/components/screen/ScreenTitle';
+import { Text } from '@/components/Text';
+import type { Place } from '@/domain/place';
+import type { Outlook } from '@/domain/planning/outlook';
+import type { NightScore } from '@/domain/scoring/types';
+import type { NightDate } from '@/domain/time/types';
+import { joinFacts } from '@/i18n/joinText';
+import { describePlaceKind, describePlaceName } from '@/i18n/placeText';
+import { describeBestHours, describeLimit, describeNightHeading, describeScore } from '@/i18n/scoreText';
+import { useLocalizer } from '@/state/RuntimeContext';
+import { useCountryNames } from '@/state/useCountries';
+import { useScorer } from '@/state/useScores';
+import { SPACING } from '@/theme/metrics';
+import { createStyles } from '@/theme/theme';
+
+interface PlaceHeaderProps {
+  place: Place;
+  score: NightScore;
+  outlook: Outlook;
+  tonightDate: NightDate;
+  onSelectNight(nightDate: NightDate): void;
+}
+
+const RING_SIZE = 76;
+
+/** The cap line, or for a night that nothing limits its best hours. */
+function Verdict({ place, score }: Pick<PlaceHeaderProps, 'place' | 'score'>): ReactElement {
+  const styles = useStyles();
+  const localizer = useLocalizer();
+  const bestHours = useScorer().getBestHours(place, score.nightDate);
+  // The block never shrinks, so that the timeline and calendar below stay under the finger between nights.
+  const [minHeight, setMinHeight] = useState(0);
+  return (
+    <View style={{ minHeight }} onLayout={({ nativeEvent }) => setMinHeight(nativeEvent.layout.height)}>
+      {bestHours && !describeLimit(localizer, score) && (
+        <View style={styles.fact}>
+          <Icon name="sparkles" size={16} tone="accentBright" />
+          <Text style={styles.factText}>{describeBestHours(localizer, bestHours, place.timeZone)}</Text>
+        </View>
+      )}
+      <CapLine place={place} score={score} />
+    </View>
+  );
+}
+
+function BestNightChips({
+  outlook,
+  score,
+  tonightDate,
+  onSelectNight,
+}: Omit<PlaceHeaderProps, 'place'>): ReactElement {
+  const styles = useStyles();
+  const { t, formatDate } = useLocalizer();
+
+  function renderChip({ nightDate, total }: NightScore, name: 'bestNight' | 'bestMoonNight'): ReactElement {
+    const values = { date: formatDate(nightDate, 'short'), total };
+    return (
+      <Chip
+        icon={name === 'bestNight' ? 'star' : 'moon-outline'}
+        label={t(nightDate === tonightDate ? `place.${name}Tonight` : `place.${name}`, values)}
+        isHighlighted={nightDate === score.nightDate}
+        onPress={() => onSelectNight(nightDate)}
+      />
+    );
+  }
+
+  return (
+    <View style={styles.chips}>
+      {renderChip(outlook.best, 'bestNight')}
+      {outlook.bestMoon && renderChip(outlook.bestMoon, 'bestMoonNight')}
+    </View>
+  );
+}
+
+/** The place's name with the selected night's score, and the best of the next 30 nights. */
+export function PlaceHeader({ place, ...props }: PlaceHeaderProps): ReactElement {
+  const { score, tonightDate } = props;
+  const styles = useStyles();
+  const localizer = useLocalizer();
+  const { t } = localizer;
+  const countryName = useCountryNames()(place.countryCode);
+  const region = place.countryCode === 'US' ? (place.adminArea ?? countryName) : countryName;
+  return (
+    <View style={styles.header}>
+      <ScreenTitle
+        overline={joinFacts(describePlaceKind(localizer, place), region)}
+        title={describePlaceName(localizer, place)}
+        subtitle={describeNightHeading(localizer, score.nightDate, tonightDate)}
+        accessory={
+          <View accessible role="img" aria-label={describeScore(localizer, score)} testID="place-score">
+            <ScoreRing total={score.total} size={RING_SIZE} />
+            <Text variant="micro" tone="accent" maxScale={1.2} isCentered style={styles.rating}>
+              {t(`score.rating.${score.rating}`)}
+            </Text>
+          </View>
+        }
+      />
+      <Verdict place={place} score={score} />
+      {place.darkSkyCategory && (
+        <View style={styles.fact}>
+          <Icon name="ribbon-outline" size={16} tone="accent" />
+          <Text variant="caption" tone="textMuted" style={styles.factText}>
+            {t(`place.darkSky.${place.darkSkyCategory}`)}
+          </Text>
+        </View>
+      )}
+      <BestNightChips {...props} />
+    </View>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  header: { gap: SPACING.xs, marginBottom: -SPACING.sm },
+  rating: { marginTop: -SPACING.sm, width: RING_SIZE },
+  fact: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  factText: { flex: 1 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+}));
