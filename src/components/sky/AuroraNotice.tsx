@@ -26,7 +26,9 @@ export function AuroraNotice({ auroraStatus, feed }: AuroraNoticeProps): ReactEl
     return <Notice icon="help-circle-outline" message={t('sky.aurora.off')} action={action} />;
   }
   if (status.isOffline) return <Notice icon="cloud-offline-outline" message={t('sky.aurora.offline')} />;
-  if (feed.isLoading) return <Notice icon="cloud-download-outline" message={t('sky.aurora.loading')} />;
+  // Without a record or a failure, the first request is about to start.
+  if (feed.isLoading || (status.state === 'missing' && !feed.failure))
+    return <Notice icon="cloud-download-outline" message={t('sky.aurora.loading')} />;
   return (
     <Notice
       icon="help-circle-outline"

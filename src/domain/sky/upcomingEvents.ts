@@ -4,49 +4,39 @@ import type { EclipseContact, SkyPlace } from './types';
 import { createNightContext, getObservingWindow } from './viewing';
 import { computeCoreWindow } from '../astronomy/milkyWayCore';
 import { computeNight } from '../astronomy/night';
+import { listScheduleEvents, type ScheduleEvent } from '../astronomy/nightSchedule';
 import { getTonightDate } from '../astronomy/tonight';
 import type { Night } from '../astronomy/types';
 import { listNightDates } from '../time/nightDate';
-import type { Interval } from '../time/types';
 import { DAY_MS } from '../time/units';
 
-type TransitionName =
-  'sunset' | 'sunrise' | 'darknessStart' | 'darknessEnd' | 'moonrise' | 'moonset' | 'coreUp' | 'coreDown';
-
 export type UpcomingEvent =
-  { kind: 'transition'; name: TransitionName; timeMs: number } | ({ kind: 'eclipse' } & EclipseContact);
+  | ({ kind: 'schedule' } & ScheduleEvent)
+  | ({ kind: 'eclipse' } & EclipseContact)
+  | { kind: 'core'; name: 'coreUp' | 'coreDown'; timeMs: number };
 
-/** The ends of `intervals` that lie strictly inside `bounds`. An end on a bound is a cut, not an event. */
-function listTransitions(
-  intervals: readonly Interval[],
-  bounds: Interval,
-  [startName, endName]: [TransitionName, TransitionName],
-): UpcomingEvent[] {
-  return intervals
-    .flatMap(({ startMs, endMs }): UpcomingEvent[] => [
-      { kind: 'transition', name: startName, timeMs: startMs },
-      { kind: 'transition', name: endName, timeMs: endMs },
+/** The core's crossings of 10° within true darkness. */
+function listCoreEvents(place: SkyPlace, night: Night): UpcomingEvent[] {
+  if (isMilkyWayHiddenByGlow(place)) return [];
+  return computeCoreWindow(place, night)
+    .visibleIntervals.flatMap(({ startMs, endMs }): UpcomingEvent[] => [
+      { kind: 'core', name: 'coreUp', timeMs: startMs },
+      { kind: 'core', name: 'coreDown', timeMs: endMs },
     ])
-    .filter(({ timeMs }) => bounds.startMs < timeMs && timeMs < bounds.endMs);
-}
-
-function listDarknessEvents(place: SkyPlace, night: Night): UpcomingEvent[] {
-  if (!night.darkness) return [];
-  const coreIntervals = isMilkyWayHiddenByGlow(place) ? [] : computeCoreWindow(place, night).visibleIntervals;
-  return [
-    ...listTransitions([night.darkness], night.span, ['darknessStart', 'darknessEnd']),
-    ...listTransitions(coreIntervals, night.darkness, ['coreUp', 'coreDown']),
-  ];
+    .filter(({ timeMs }) => timeMs !== night.darkness?.startMs && timeMs !== night.darkness?.endMs);
 }
 
 function listNightEvents(place: SkyPlace, night: Night): UpcomingEvent[] {
+  const { startMs, endMs } = getObservingWindow(night);
+  const scheduleEvents = listScheduleEvents(place, night).filter(
+    ({ name, timeMs }) =>
+      name !== 'civilDusk' && name !== 'civilDawn' && startMs <= timeMs && timeMs <= endMs,
+  );
   const contacts = findEclipseItem(createNightContext(place, night))?.contacts ?? [];
-  const window = getObservingWindow(night);
   return [
-    ...listTransitions([window], night.span, ['sunset', 'sunrise']),
-    ...listTransitions(night.moonUpIntervals, window, ['moonrise', 'moonset']),
-    ...listDarknessEvents(place, night),
+    ...scheduleEvents.map((event): UpcomingEvent => ({ kind: 'schedule', ...event })),
     ...contacts.map((contact): UpcomingEvent => ({ kind: 'eclipse', ...contact })),
+    ...listCoreEvents(place, night),
   ];
 }
 

@@ -2,8 +2,8 @@ import { type ReactElement, useEffect, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 
-import { buildArcPath } from '@/components/score/arc';
 import { getDialFraction } from '@/components/dial/dialModel';
+import { buildArcPath } from '@/components/score/arc';
 import { Text } from '@/components/Text';
 import type { Place } from '@/domain/place';
 import { type Countdown, getCountdown } from '@/domain/sky/countdown';

@@ -15,7 +15,14 @@ import { createStyles } from '@/theme/theme';
 const MAX_EVENT_COUNT = 3;
 
 function describeEvent({ t }: Localizer, event: UpcomingEvent): string {
-  return event.kind === 'eclipse' ? t(`sky.eclipseContact.${event.name}`) : t(`field.event.${event.name}`);
+  switch (event.kind) {
+    case 'schedule':
+      return t(`night.times.${event.name}`);
+    case 'eclipse':
+      return t(`sky.eclipseContact.${event.name}`);
+    case 'core':
+      return t(`field.event.${event.name}`);
+  }
 }
 
 /** The fact that the countdown alone leaves out; null on an ordinary night. */

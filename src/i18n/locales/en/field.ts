@@ -24,12 +24,6 @@ export const field = {
   continuousDarkness: 'Dark around the clock',
   darkestAt: 'Darkest at about {{time}}',
   event: {
-    sunset: 'Sunset',
-    sunrise: 'Sunrise',
-    darknessStart: 'Darkness begins',
-    darknessEnd: 'Darkness ends',
-    moonrise: 'Moon rises',
-    moonset: 'Moon sets',
     // The core climbs above, or sinks below, 10°.
     coreUp: 'Milky Way core is up',
     coreDown: 'Milky Way core gets low',
