@@ -1,0 +1,1 @@
+"""Web Mercator tiles for the map: the glow overlay, land outlines and town labels."""
