@@ -1,0 +1,59 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, type Ref, useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useBottomInset } from '@/components/screen/Screen';
+import { SCREEN_PADDING, SPACING } from '@/theme/metrics';
+import { useTheme } from '@/theme/theme';
+
+import { PanelListItem } from './PanelListItem';
+
+interface BrowseListProps<Item> extends Pick<
+  FlashListProps<Item>,
+  'keyExtractor' | 'onViewableItemsChanged'
+> {
+  ref?: Ref<FlashListRef<Item>>;
+  items: readonly Item[];
+  renderRow(item: Item): ReactElement;
+  /** Scrolls with the rows, above them. */
+  children: ReactNode;
+  footer?: ReactElement | null;
+}
+
+/** A new order starts at the top, instead of following the row that was first. */
+const KEEP_OFFSET = { disabled: true };
+
+/** A header over a panel of recycled rows. */
+export function BrowseList<Item>({
+  items,
+  renderRow,
+  children,
+  footer,
+  ...props
+}: BrowseListProps<Item>): ReactElement {
+  const { isNightVision } = useTheme();
+  const bottomInset = useBottomInset();
+  const renderItem = useCallback(
+    ({ item, index }: { item: Item; index: number }) => (
+      <PanelListItem index={index} count={items.length}>
+        {renderRow(item)}
+      </PanelListItem>
+    ),
+    [items.length, renderRow],
+  );
+  return (
+    <FlashList
+      data={items}
+      renderItem={renderItem}
+      ListHeaderComponent={<View style={styles.header}>{children}</View>}
+      ListFooterComponent={footer}
+      maintainVisibleContentPosition={KEEP_OFFSET}
+      keyboardShouldPersistTaps="handled"
+      showsVerticalScrollIndicator={!isNightVision}
+      contentContainerStyle={{ paddingHorizontal: SCREEN_PADDING, paddingBottom: bottomInset }}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: SPACING.md, paddingBottom: SPACING.sm } });

@@ -1,0 +1,127 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useCallback, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { WeatherCredit } from '@/components/score/WeatherCredit';
+import { BackBar } from '@/components/screen/BackBar';
+import { ScreenFrame } from '@/components/screen/Screen';
+import { ScreenTitle } from '@/components/screen/ScreenTitle';
+import { Skeleton } from '@/components/Skeleton';
+import { Text } from '@/components/Text';
+import type { Place } from '@/domain/place';
+import type { BrowseStackParams } from '@/navigation/routes';
+import { useLocalizer } from '@/state/RuntimeContext';
+import { useCountries } from '@/state/useCountries';
+import { useOrigin } from '@/state/usePlaces';
+import { SPACING } from '@/theme/metrics';
+
+import { BrowseList } from './BrowseList';
+import { BrowseSearch } from './BrowseSearch';
+import { EmptyParkList, type EmptyReason } from './EmptyParkList';
+import { ListStatus } from './ListStatus';
+import { ParkFilters } from './ParkFilters';
+import type { ParkSort } from './parkOrder';
+import { ParkRow } from './ParkRow';
+import { useParkList } from './useParkList';
+import { useRowsInView } from './useRowsInView';
+
+const SKELETON_HEIGHTS = [68, 68, 68, 68, 68];
+const NO_PARKS: Place[] = [];
+
+const getParkId = (park: Place): string => park.id;
+
+function CountryParks({ countryCode }: { countryCode: string }): ReactElement {
+  const { t, language } = useLocalizer();
+  const navigation = useNavigation();
+  const country = useCountries()?.find(({ code }) => code === countryCode);
+  const origin = useOrigin();
+  const listRef = useRef<FlashListRef<Place>>(null);
+  const [query, setQuery] = useState('');
+  const [sort, setSort] = useState<ParkSort>('tonight');
+  const [isCertifiedOnly, setIsCertifiedOnly] = useState(false);
+  const { parks: allParks, sortAgain } = useParkList(countryCode, sort);
+  const parks = useMemo(
+    () => allParks?.filter((park) => !isCertifiedOnly || park.darkSkyCategory !== null),
+    [allParks, isCertifiedOnly],
+  );
+
+  function getEmptyReason(): EmptyReason | null {
+    if (allParks?.length === 0) return 'noParks';
+    if (parks?.length === 0) return 'noCertified';
+    return sort === 'nearest' && !origin ? 'noOrigin' : null;
+  }
+
+  const emptyActions: Record<EmptyReason, () => void> = {
+    noParks: () => navigation.navigate('Tabs', { screen: 'Map' }),
+    noCertified: () => setIsCertifiedOnly(false),
+    noOrigin: () => navigation.navigate('Origin'),
+  };
+  const emptyReason = getEmptyReason();
+  const isSearching = query.trim() !== '';
+  const rows = isSearching || emptyReason || !parks ? NO_PARKS : parks;
+  const rowsInView = useRowsInView(rows);
+  const rowOrigin = sort === 'nearest' ? origin : null;
+  const renderRow = useCallback((park: Place) => <ParkRow park={park} origin={rowOrigin} />, [rowOrigin]);
+
+  function handleSortAgain(): void {
+    sortAgain();
+    listRef.current?.scrollToTop();
+  }
+
+  const footer = (
+    <View style={styles.footer}>
+      <Text variant="caption" tone="textMuted" isCentered>
+        {t('score.advice')}
+      </Text>
+      <WeatherCredit />
+    </View>
+  );
+
+  return (
+    <ScreenFrame header={<BackBar label={t('browse.countries')} />}>
+      <BrowseList
+        ref={listRef}
+        items={rows}
+        keyExtractor={getParkId}
+        renderRow={renderRow}
+        onViewableItemsChanged={rowsInView.handleChange}
+        footer={rows.length > 0 ? footer : null}
+      >
+        <ScreenTitle
+          overline={
+            country &&
+            t(isCertifiedOnly ? 'browse.certifiedCount' : 'browse.parkCount', {
+              count: parks?.length ?? country.parkCount,
+            })
+          }
+          title={country?.names[language] ?? countryCode}
+        />
+        <BrowseSearch query={query} onChangeQuery={setQuery} />
+        {!isSearching && emptyReason !== 'noParks' && (
+          <ParkFilters
+            sort={sort}
+            isCertifiedOnly={isCertifiedOnly}
+            onChangeSort={setSort}
+            onChangeCertifiedOnly={setIsCertifiedOnly}
+          />
+        )}
+        {!isSearching && !parks && <Skeleton heights={SKELETON_HEIGHTS} />}
+        {!isSearching && emptyReason && (
+          <EmptyParkList reason={emptyReason} onAction={emptyActions[emptyReason]} />
+        )}
+      </BrowseList>
+      <ListStatus parksInView={rowsInView.items} sort={sort} onSortAgain={handleSortAgain} />
+    </ScreenFrame>
+  );
+}
+
+export function CountryScreen({ route }: NativeStackScreenProps<BrowseStackParams, 'Country'>): ReactElement {
+  const countryCode = route.params.countryCode.toUpperCase();
+  // The search can open another country on this same screen, which then starts afresh.
+  return <CountryParks key={countryCode} countryCode={countryCode} />;
+}
+
+/** Leaves room for the status that floats over the end of the list. */
+const styles = StyleSheet.create({ footer: { paddingTop: SPACING.lg, paddingBottom: 96 } });

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Chip } from '@/components/Chip';
+import { ForecastNotice } from '@/components/score/ForecastNotice';
+import { useBottomInset } from '@/components/screen/Screen';
+import type { Place } from '@/domain/place';
+import { useForecastLoader } from '@/state/feeds/useFeeds';
+import { useNowMs } from '@/state/RuntimeContext';
+import { useScorer } from '@/state/useScores';
+import { RADIUS, SCREEN_PADDING, SPACING } from '@/theme/metrics';
+import { createStyles } from '@/theme/theme';
+
+import { isSorted, type ParkSort } from './parkOrder';
+
+interface ListStatusProps {
+  parksInView: readonly Place[];
+  sort: ParkSort;
+  onSortAgain(): void;
+}
+
+/** Loads the forecasts of the rows in view. What it has to say floats over the list, so that no row moves. */
+export function ListStatus({ parksInView, sort, onSortAgain }: ListStatusProps): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const bottomInset = useBottomInset();
+  const scorer = useScorer();
+  const nowMs = useNowMs();
+  const refreshForecasts = useForecastLoader(parksInView);
+  const lastPark = parksInView.at(-1);
+  const isOutOfOrder = sort !== 'nearest' && !isSorted(parksInView, sort, { scorer, nowMs, origin: null });
+  return (
+    <View style={[styles.overlay, { bottom: bottomInset - SPACING.sm }]}>
+      {isOutOfOrder && (
+        <Chip
+          icon="swap-vertical"
+          label={t('browse.sortAgain')}
+          isHighlighted
+          onPress={onSortAgain}
+          style={styles.chip}
+        />
+      )}
+      {lastPark && (
+        <View style={styles.backing}>
+          <ForecastNotice place={lastPark} onRetry={refreshForecasts} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  overlay: { position: 'absolute', left: SCREEN_PADDING, right: SCREEN_PADDING, pointerEvents: 'box-none' },
+  chip: { alignSelf: 'center' },
+  backing: { borderRadius: RADIUS.button, backgroundColor: colors.surface },
+}));

@@ -1,0 +1,45 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Divider } from '@/components/Panel';
+import { RADIUS, SPACING } from '@/theme/metrics';
+import { createStyles } from '@/theme/theme';
+
+interface PanelListItemProps {
+  index: number;
+  count: number;
+  children: ReactNode;
+}
+
+/** One row's slice of a `RowPanel`, for a list that mounts only the rows in view. */
+export function PanelListItem({ index, count, children }: PanelListItemProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.item, index === 0 && styles.first, index === count - 1 && styles.last]}>
+      {index > 0 && <Divider />}
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  item: {
+    paddingHorizontal: SPACING.lg,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.panel,
+  },
+  first: {
+    paddingTop: SPACING.xs,
+    borderTopWidth: 1,
+    borderTopLeftRadius: RADIUS.panel,
+    borderTopRightRadius: RADIUS.panel,
+  },
+  last: {
+    paddingBottom: SPACING.xs,
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: RADIUS.panel,
+    borderBottomRightRadius: RADIUS.panel,
+  },
+}));

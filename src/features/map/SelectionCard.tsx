@@ -1,0 +1,98 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useEffect } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
+import { Panel } from '@/components/Panel';
+import { CapLine } from '@/components/score/CapLine';
+import { ScoreRing } from '@/components/score/ScoreRing';
+import { Text } from '@/components/Text';
+import { estimateBortleClass } from '@/domain/scoring/skyBrightness';
+import type { NightScore } from '@/domain/scoring/types';
+import { joinFacts, joinSpoken } from '@/i18n/joinText';
+import { describePlaceKind, describePlaceName } from '@/i18n/placeText';
+import { describeBestHours, describeScore } from '@/i18n/scoreText';
+import { useLocalizer, useServices } from '@/state/RuntimeContext';
+import { useScorer } from '@/state/useScores';
+import { SPACING } from '@/theme/metrics';
+import { createStyles } from '@/theme/theme';
+
+import type { Selection } from './useSelection';
+
+interface SelectionCardProps extends Selection {
+  score: NightScore;
+  onClose(): void;
+}
+
+/** A place's card opens the place. A spot's card offers to save it. */
+export function SelectionCard({ place, spot, score, onClose }: SelectionCardProps): ReactElement {
+  const styles = useStyles();
+  const localizer = useLocalizer();
+  const { t } = localizer;
+  const navigation = useNavigation();
+  const { system } = useServices();
+  const bestHours = useScorer().getBestHours(place, score.nightDate);
+  const name = describePlaceName(localizer, place);
+  const facts = spot
+    ? joinFacts(spot.location, t('score.fact.bortle', { bortleClass: estimateBortleClass(place.glowMag) }))
+    : (describeBestHours(localizer, bestHours, place.timeZone) ?? describePlaceKind(localizer, place));
+  const announcement = joinSpoken(name, describeScore(localizer, score));
+
+  useEffect(() => system.announce(announcement), [system, announcement]);
+
+  const summary = (
+    <>
+      <View style={styles.summary}>
+        <ScoreRing total={score.total} size={54} />
+        <View style={styles.text}>
+          <Text variant="headline" maxScale={1.3} numberOfLines={2}>
+            {name}
+          </Text>
+          <Text variant="caption" tone="textMuted" maxScale={1.5}>
+            {facts}
+          </Text>
+        </View>
+        {spot ? (
+          <IconButton icon="close" label={t('common.close')} onPress={onClose} style={styles.close} />
+        ) : (
+          <Icon name="chevron-forward" tone="accent" />
+        )}
+      </View>
+      <CapLine place={place} score={score} />
+    </>
+  );
+
+  if (!spot) {
+    return (
+      <Panel
+        isPrimary
+        testID="map-card"
+        style={styles.card}
+        onPress={() => navigation.navigate('Place', { placeId: place.id, nightDate: score.nightDate })}
+      >
+        {summary}
+      </Panel>
+    );
+  }
+
+  function openAddSpot(): void {
+    navigation.navigate('AddSpot', { coordinates: { lat: place.lat, lon: place.lon } });
+    onClose();
+  }
+
+  return (
+    <Panel isPrimary testID="map-card" style={styles.card}>
+      {summary}
+      <Button icon="bookmark-outline" label={t('map.spot.save')} onPress={openAddSpot} />
+    </Panel>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  card: { gap: SPACING.sm, paddingVertical: SPACING.md, backgroundColor: colors.surface },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  text: { flex: 1 },
+  close: { marginHorizontal: -SPACING.sm },
+}));

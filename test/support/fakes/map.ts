@@ -1,0 +1,5 @@
+import type { MapService } from '@/services/map';
+
+export function createFakeMap(): MapService {
+  return { GoogleMap: null };
+}
