@@ -23,11 +23,17 @@ export const PLACE_ICONS: Record<PlaceKind, IconName> = {
 
 interface PlaceSearchResultsProps {
   query: string;
+  /** Matches that the screen lists itself, such as countries. */
+  otherResultCount?: number;
   onSelect(place: Place): void;
 }
 
 /** The parks and towns that match `query`, or advice when none does. Renders nothing for a blank query. */
-export function PlaceSearchResults({ query, onSelect }: PlaceSearchResultsProps): ReactElement | null {
+export function PlaceSearchResults({
+  query,
+  otherResultCount = 0,
+  onSelect,
+}: PlaceSearchResultsProps): ReactElement | null {
   const { catalog, services } = useRuntime();
   const localizer = useLocalizer();
   const { t } = localizer;
@@ -39,7 +45,7 @@ export function PlaceSearchResults({ query, onSelect }: PlaceSearchResultsProps)
     enabled: trimmedQuery !== '',
     placeholderData: keepPreviousData,
   });
-  const resultCount = trimmedQuery === '' ? undefined : places?.length;
+  const resultCount = trimmedQuery === '' || !places ? undefined : places.length + otherResultCount;
 
   useEffect(() => {
     if (resultCount !== undefined)
@@ -56,6 +62,7 @@ export function PlaceSearchResults({ query, onSelect }: PlaceSearchResultsProps)
       />
     );
   }
+  if (places.length === 0) return null;
   return (
     <RowPanel>
       {places.map((place) => (

@@ -1,5 +1,5 @@
+import { getSunDownInterval } from '@/domain/astronomy/nightSchedule';
 import { getSunAltitudeDegrees } from '@/domain/astronomy/twilight';
-import type { Night } from '@/domain/astronomy/types';
 import type { Place } from '@/domain/place';
 import { getCloudPctAt } from '@/domain/scoring/bestHours';
 import type { BestHours, HourlyForecast, NightScore } from '@/domain/scoring/types';
@@ -33,12 +33,6 @@ const QUARTER_HOUR_OFFSETS = [0, 0.25, 0.5, 0.75];
 /** A longer dial labels every third hour instead of every second. */
 const MAX_TWO_HOURLY_DURATION_MS = 17 * HOUR_MS;
 
-/** Sunset to sunrise. A missing event is replaced by that end of the night's span. */
-export function getDialInterval({ sunsetMs, sunriseMs, span }: Night): Interval {
-  const interval = { startMs: sunsetMs ?? span.startMs, endMs: sunriseMs ?? span.endMs };
-  return interval.endMs > interval.startMs ? interval : span;
-}
-
 export function getDialFraction(interval: Interval, timeMs: number): number {
   return (timeMs - interval.startMs) / getDurationMs(interval);
 }
@@ -50,7 +44,7 @@ export function buildDialModel(
   forecast: HourlyForecast | null,
 ): DialModel {
   const { darkness, moonUpIntervals } = score.night;
-  const interval = getDialInterval(score.night);
+  const interval = getSunDownInterval(score.night);
   const getTimeMs = (fraction: number): number => interval.startMs + fraction * getDurationMs(interval);
   const getArc = ({ startMs, endMs }: Interval): DialArc => ({
     start: getDialFraction(interval, startMs),

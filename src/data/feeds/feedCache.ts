@@ -15,7 +15,7 @@ export interface CachedRecord<Data> {
 export interface FeedCache {
   read<Data>(feed: FeedName, keys: string[]): Promise<[string, CachedRecord<Data>][]>;
   write<Data>(feed: FeedName, records: [string, CachedRecord<Data>][]): Promise<void>;
-  getLastReceivedMs(feed: FeedName): Promise<number | null>;
+  readLatest<Data>(feed: FeedName): Promise<CachedRecord<Data> | null>;
   deleteExpiredForecasts(nowMs: number): Promise<void>;
 }
 
@@ -33,19 +33,26 @@ const MIGRATIONS = [
 /** By this age a forecast covers no future night. */
 const FORECAST_RETENTION_MS = 14 * DAY_MS;
 
+interface FeedRow {
+  key: string;
+  received_at_ms: number;
+  body: string;
+}
+
+function parseRow<Data>(row: FeedRow): CachedRecord<Data> {
+  return { data: JSON.parse(row.body) as Data, receivedAtMs: row.received_at_ms };
+}
+
 export async function openFeedCache(connection: SqlDatabase): Promise<FeedCache> {
   const database = await openDatabase(connection, MIGRATIONS);
 
   return {
     async read<Data>(feed: FeedName, keys: string[]) {
-      const rows = await database.getAllAsync<{ key: string; received_at_ms: number; body: string }>(
-        'SELECT key, received_at_ms, body FROM feed_records WHERE feed = ? AND key IN (SELECT value FROM json_each(?))',
+      const rows = await database.getAllAsync<FeedRow>(
+        'SELECT * FROM feed_records WHERE feed = ? AND key IN (SELECT value FROM json_each(?))',
         [feed, JSON.stringify(keys)],
       );
-      return rows.map((row) => [
-        row.key,
-        { data: JSON.parse(row.body) as Data, receivedAtMs: row.received_at_ms },
-      ]);
+      return rows.map((row) => [row.key, parseRow<Data>(row)]);
     },
 
     write: (feed, records) =>
@@ -57,12 +64,12 @@ export async function openFeedCache(connection: SqlDatabase): Promise<FeedCache>
         );
       }),
 
-    async getLastReceivedMs(feed) {
-      const row = await database.getFirstAsync<{ last_ms: number | null }>(
-        'SELECT max(received_at_ms) AS last_ms FROM feed_records WHERE feed = ?',
+    async readLatest<Data>(feed: FeedName) {
+      const row = await database.getFirstAsync<FeedRow>(
+        'SELECT * FROM feed_records WHERE feed = ? ORDER BY received_at_ms DESC LIMIT 1',
         [feed],
       );
-      return row?.last_ms ?? null;
+      return row && parseRow<Data>(row);
     },
 
     deleteExpiredForecasts: (nowMs) =>

@@ -4,11 +4,12 @@ import { View } from 'react-native';
 
 import { CapLine } from '@/components/score/CapLine';
 import { ForecastNotice } from '@/components/score/ForecastNotice';
-import { WeatherCredit } from '@/components/score/WeatherCredit';
+import { PlanningFooter } from '@/components/score/PlanningFooter';
 import { BrandBar } from '@/components/screen/BrandBar';
 import { Screen } from '@/components/screen/Screen';
-import { Text } from '@/components/Text';
+import { TripCards } from '@/components/trip/TripCards';
 import type { Place } from '@/domain/place';
+import { UPCOMING_NIGHT_COUNT } from '@/domain/planningHorizon';
 import { listNightDates } from '@/domain/time/nightDate';
 import { joinFacts } from '@/i18n/joinText';
 import { describeOffset, describePlaceKind } from '@/i18n/placeText';
@@ -28,19 +29,15 @@ import { rankCandidates, selectWeekendNights } from './ranking';
 import { useDarkestByNight } from './useDarkestByNight';
 import type { Reach } from './useReach';
 
-const NIGHT_COUNT = 14;
 /** When no place in reach scores this much, Tonight points to dark land and to the next good night. */
 const GOOD_TOTAL = 60;
 
-function ForecastAge({ place }: { place: Place }): ReactElement | null {
+/** Gives the age of a fresh forecast. `ForecastNotice` covers the other states. */
+function TonightFooter({ place }: { place: Place }): ReactElement {
   const localizer = useLocalizer();
   const { status, failure } = useForecastState(place);
-  if (status.state !== 'fresh' || failure) return null;
-  return (
-    <Text variant="micro" tone="textMuted" isCentered>
-      {describeForecastStatus(localizer, status)}
-    </Text>
-  );
+  const isFresh = status.state === 'fresh' && !failure;
+  return <PlanningFooter notes={isFresh ? [describeForecastStatus(localizer, status)] : []} />;
 }
 
 export function TonightPlan({
@@ -56,7 +53,7 @@ export function TonightPlan({
   const navigation = useNavigation();
   const scorer = useScorer();
   const tonightDate = useTonightDate(origin);
-  const nightDates = useMemo(() => listNightDates(tonightDate, NIGHT_COUNT), [tonightDate]);
+  const nightDates = useMemo(() => listNightDates(tonightDate, UPCOMING_NIGHT_COUNT), [tonightDate]);
   const headings = useMemo(
     () => nightDates.map((date) => describeNightHeading(localizer, date, tonightDate)),
     [localizer, nightDates, tonightDate],
@@ -119,6 +116,7 @@ export function TonightPlan({
         nextGoodNight={nextGoodNight}
         onPress={() => navigation.navigate('Place', { placeId: place.id, nightDate })}
       />
+      <TripCards />
       <ForecastNotice place={place} onRetry={refreshForecasts} />
       {(!isGoodNight || isOriginOnly) && <DarkLandCard origin={origin} nightDate={nightDate} />}
       <CandidateList
@@ -141,13 +139,7 @@ export function TonightPlan({
           )
         }
       />
-      <View>
-        <ForecastAge place={place} />
-        <Text variant="micro" tone="textMuted" isCentered>
-          {t('score.advice')}
-        </Text>
-        <WeatherCredit />
-      </View>
+      <TonightFooter place={place} />
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { expect, type Locator, type Page, test as base } from '@playwright/test'
 
 import type { Settings } from '@/data/user/settings';
 import type { Coordinates } from '@/domain/place';
+import type { SavedPlaceChanges } from '@/state/savedPlaces';
 
 import type { DevControls, SampleWeather } from '../../../dev/controls';
 import { createSampleResponse } from '../../../dev/sampleResponses';
@@ -81,6 +82,24 @@ export class AppDriver {
     await this.page.evaluate(
       async (settings) => (await duskline.loadRuntime()).settings.update(settings),
       changes,
+    );
+  }
+
+  /** Resolves once every write that the app has started is committed. */
+  async waitForWrites(): Promise<void> {
+    await this.page.evaluate(async () => (await duskline.loadRuntime()).database.getAllAsync('SELECT 1', []));
+  }
+
+  /** Saves a catalog place, as the bookmark button would. */
+  async savePlace(placeId: string, changes?: SavedPlaceChanges): Promise<void> {
+    await this.page.evaluate(
+      async ([id, savedChanges]) => {
+        const { catalog, saved } = await duskline.loadRuntime();
+        const place = await catalog.getPlace(id);
+        if (!place) throw new Error(`The catalog has no place with id ${id}`);
+        await saved.save(place, savedChanges);
+      },
+      [placeId, changes] as const,
     );
   }
 
