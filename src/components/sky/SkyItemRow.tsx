@@ -40,7 +40,9 @@ export function SkyItemRow({ item, window, timeZone, onPress }: SkyItemRowProps)
   const localizer = useLocalizer();
   const { t, formatTime } = localizer;
   const { title, lines } = describeItem(localizer, item, timeZone);
-  const visibleTimes = t('sky.list.visible', { times: describeVisibleTimes(localizer, item, timeZone) });
+  const visibleTimes = t(item.kind === 'aurora' ? 'sky.aurora.darkTimes' : 'sky.list.visible', {
+    times: describeVisibleTimes(localizer, item, timeZone),
+  });
   const contacts = (item.kind === 'lunarEclipse' ? item.contacts : []).map(({ name, timeMs }) => ({
     label: t(`sky.eclipseContact.${name}`),
     time: formatTime(timeMs, timeZone),
@@ -76,8 +78,8 @@ export function SkyItemRow({ item, window, timeZone, onPress }: SkyItemRowProps)
           </Text>
         ))}
         {contacts.map(({ label, time }) => (
-          <View key={label} style={styles.pair}>
-            <Text variant="caption" tone="textMuted" style={styles.fill}>
+          <View key={label} style={styles.contact}>
+            <Text variant="caption" tone="textMuted">
               {label}
             </Text>
             <Text variant="caption">{time}</Text>
@@ -101,5 +103,12 @@ const useStyles = createStyles(({ colors }) => ({
   icon: { width: ROW_INDENT, paddingTop: 2 },
   fill: { flex: 1 },
   pair: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginBottom: 2 },
+  contact: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+    marginTop: SPACING.xs,
+  },
   times: { marginTop: 6 },
 }));

@@ -48,7 +48,7 @@ describe('Milky Way core', () => {
     ['point_-44.000_170.480', '2027-07-03', /^1\d h( \d\d)? without the Moon$/, /highest 75° in the north$/],
     [DEATH_VALLEY_ID, '2027-04-20', 'Up only in moonlight', /highest/],
     [DEATH_VALLEY_ID, '2026-12-20', 'Out of season', /back in a dark sky from about Feb/],
-    [TROMSO_ID, '2027-03-09', 'Not seen this far north', /in any month/],
+    [TROMSO_ID, '2027-03-09', 'Too low this far north', /in any month/],
     ['point_34.050_-118.240', '2027-04-09', 'Hidden by town lights', /^Town lights hide the Milky Way/],
   ])('at %s on %s it reads %s', async (placeId, nightDate, expectedHeadline, expectedDetail) => {
     await renderList(placeId, nightDate);
@@ -73,6 +73,16 @@ describe('items', () => {
     expect(screen.getByRole('button', { name: /^Total lunar eclipse/ })).toHaveAccessibleName(
       /Totality begins\. 11:2[5-7]\sPM/,
     );
+  });
+
+  test.each([
+    [DEATH_VALLEY_ID, '2026-08-27', /^Earth’s shadow covers up to 9\d% of the Moon$/],
+    [BERLIN_ID, '2025-03-13', 'Totality can’t be seen from here'],
+  ])('the partial eclipse at %s on %s reads %s', async (placeId, nightDate, expectedNote) => {
+    await renderList(placeId, nightDate);
+
+    expect(screen.getByText('Partial lunar eclipse')).toBeOnTheScreen();
+    expect(screen.getByText(expectedNote)).toBeOnTheScreen();
   });
 
   test('a shower gives a rate range', async () => {

@@ -65,8 +65,8 @@ function describePlanet(localizer: Localizer, item: PlanetItem, position: string
   return { title: t(`sky.target.${item.planet}`), lines: [position, joinFacts(landmark, magnitude)] };
 }
 
-function describeShower(localizer: Localizer, item: MeteorShowerItem, position: string): ItemText {
-  const { t, language, formatDate } = localizer;
+function describeShower(localizer: Localizer, item: MeteorShowerItem, timeZone: string): ItemText {
+  const { t, language, formatDate, formatTime } = localizer;
   const { rate, nightsFromPeak } = item;
   const date = formatDate(item.peakNightDate, 'dayMonth');
   return {
@@ -74,25 +74,29 @@ function describeShower(localizer: Localizer, item: MeteorShowerItem, position: 
     lines: [
       rate.min > 0 && rate.min < rate.max
         ? t('sky.shower.range', { min: rate.min, max: rate.max })
-        : t('sky.shower.upTo', { count: Math.max(1, rate.max) }),
-      position,
-      joinFacts(
-        t('sky.shower.radiant', { constellation: item.constellation.names[language] }),
-        nightsFromPeak !== 0 &&
-          t(nightsFromPeak < 0 ? 'sky.shower.peaksOn' : 'sky.shower.peakedOn', { date }),
-      ),
+        : t('sky.shower.upTo', { count: rate.max }),
+      t('sky.shower.bestTime', {
+        time: formatTime(item.bestTimeMs, timeZone),
+        direction: describeDirection(localizer, item),
+      }),
+      nightsFromPeak !== 0 && t(nightsFromPeak < 0 ? 'sky.shower.peaksOn' : 'sky.shower.peakedOn', { date }),
       item.isMoonlit && t('sky.shower.moonlit'),
     ],
   };
 }
 
 function describeEclipse(localizer: Localizer, item: LunarEclipseItem, position: string): ItemText {
-  const { t } = localizer;
+  const { t, formatPercent } = localizer;
+  const isPeakVisible = item.contacts.some(({ name }) => name === 'peak');
   return {
     title: describeSkyEvent(localizer, item),
     lines: [
       position,
       item.visibleType === 'penumbral' && t('sky.eclipseNote.faint'),
+      item.visibleType === 'partial' &&
+        isPeakVisible &&
+        t('sky.eclipseNote.coverage', { percent: formatPercent(100 * item.peakObscuration) }),
+      item.globalType === 'total' && item.visibleType !== 'total' && t('sky.eclipseNote.totalityHidden'),
       item.isStartHidden && t('sky.eclipseNote.startHidden'),
       item.isEndHidden && t('sky.eclipseNote.endHidden'),
     ],
@@ -117,14 +121,14 @@ function describeAurora(localizer: Localizer, item: AuroraItem, timeZone: string
 
 export function describeItem(localizer: Localizer, item: SkyItem, timeZone: string): ItemText {
   const { t, language, formatNumber } = localizer;
-  if (item.kind === 'aurora') return describeAurora(localizer, item, timeZone);
-
   const position = describePosition(localizer, item, timeZone);
   switch (item.kind) {
+    case 'aurora':
+      return describeAurora(localizer, item, timeZone);
     case 'planet':
       return describePlanet(localizer, item, position);
     case 'meteorShower':
-      return describeShower(localizer, item, position);
+      return describeShower(localizer, item, timeZone);
     case 'lunarEclipse':
       return describeEclipse(localizer, item, position);
     case 'conjunction': {

@@ -88,7 +88,6 @@ export function findEclipseItem({ place, night, epochMs }: NightContext): LunarE
   const deepestPhase = visiblePhases.at(-1);
   if (!deepestPhase) return null;
 
-  const { type: visibleType, ...visibleTypeInterval } = deepestPhase;
   const [wholeEclipse] = eclipse.phases;
   const visibleIntervals = intersectIntervalLists([wholeEclipse], moonVisible);
   const bestInterval = visibleIntervals.find((interval) => containsTime(interval, deepestPhase.startMs))!;
@@ -103,8 +102,7 @@ export function findEclipseItem({ place, night, epochMs }: NightContext): LunarE
     bestInterval,
     bestTimeMs,
     ...convertVectorToHorizontal(getMoonDirection(place, bestTimeMs, epochMs)),
-    visibleType,
-    visibleTypeInterval,
+    visibleType: deepestPhase.type,
     globalType: eclipse.phases.at(-1)!.type,
     peakObscuration: eclipse.obscuration,
     contacts: listContacts(eclipse).filter(({ timeMs }) => isVisibleAt(timeMs)),

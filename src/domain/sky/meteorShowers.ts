@@ -1,6 +1,5 @@
 import type { MeteorShower, SkyCatalog } from './catalog';
 import { convertEquatorialToVector } from './coordinates';
-import { findConstellation } from './landmarks';
 import { computeActivity, findPeakMs, getPeakNightDate, getRadiant, isShowerActive } from './showerActivity';
 import { createTrack, getTrackDirection } from './tracks';
 import type { MeteorShowerItem, NightContext } from './types';
@@ -37,7 +36,6 @@ export function findShowerItem(
   context: NightContext,
   shower: MeteorShower,
   peakMs: number,
-  catalog: SkyCatalog,
 ): MeteorShowerItem | null {
   const { place, night, epochMs, nauticalNight } = context;
   const radiant = getRadiant(shower, peakMs, epochMs);
@@ -79,7 +77,6 @@ export function findShowerItem(
     isMoonlit: getMoonlight(context, viewing.bestTimeMs) > BRIGHT_MOON_ILLUMINATION,
     peakNightDate,
     nightsFromPeak,
-    constellation: findConstellation(radiant, catalog),
   };
 }
 
@@ -87,6 +84,6 @@ export function findShowerItem(
 export function listMeteorShowers(context: NightContext, catalog: SkyCatalog): MeteorShowerItem[] {
   return catalog.showers
     .filter((shower) => isShowerActive(shower, context.epochMs))
-    .flatMap((shower) => findShowerItem(context, shower, findPeakMs(shower, context.epochMs), catalog) ?? [])
+    .flatMap((shower) => findShowerItem(context, shower, findPeakMs(shower, context.epochMs)) ?? [])
     .sort((first, second) => second.rate.max - first.rate.max);
 }

@@ -42,9 +42,7 @@ export function listSkyEvents(
   }
   for (const shower of catalog.showers) {
     for (const peakMs of listPeaksMs(shower, searchRange)) {
-      addEvent(getPeakNightDate(place, peakMs), (context) =>
-        findShowerItem(context, shower, peakMs, catalog),
-      );
+      addEvent(getPeakNightDate(place, peakMs), (context) => findShowerItem(context, shower, peakMs));
     }
   }
   return events.sort((first, second) => countNightsBetween(second.nightDate, first.nightDate));

@@ -7,7 +7,8 @@ import { listMeteorShowers } from './meteorShowers';
 import { listVisiblePlanets } from './planets';
 import { listSights } from './sights';
 import type { SkyList, SkyPlace } from './types';
-import { createNightContext, getObservingWindow } from './viewing';
+import { createNightContext } from './viewing';
+import { getSunDownInterval } from '../astronomy/nightSchedule';
 import type { NightScore } from '../scoring/types';
 
 export interface SkyListRequest {
@@ -25,7 +26,7 @@ export interface SkyListRequest {
 export function computeSkyList({ place, score, catalog, nowMs, auroraGrid = null }: SkyListRequest): SkyList {
   const { night } = score;
   const context = createNightContext(place, night);
-  const window = getObservingWindow(night);
+  const window = getSunDownInterval(night);
   const eclipse = findEclipseItem(context);
   const aurora = findAurora(context, auroraGrid, nowMs);
   const planets = listVisiblePlanets(context, catalog);

@@ -66,7 +66,6 @@ export interface MeteorShowerItem extends ItemBase {
   peakNightDate: NightDate;
   /** Negative before the peak night. */
   nightsFromPeak: number;
-  constellation: Constellation;
 }
 
 export type EclipseType = 'penumbral' | 'partial' | 'total';
@@ -80,8 +79,6 @@ export interface LunarEclipseItem extends ItemBase {
   kind: 'lunarEclipse';
   /** The deepest phase that can be seen from the place. */
   visibleType: EclipseType;
-  /** When that phase can be seen. */
-  visibleTypeInterval: Interval;
   /** The deepest phase anywhere on Earth. */
   globalType: EclipseType;
   /** The fraction of the Moon's disc in the umbra at the peak, whether or not the Moon is up then. */

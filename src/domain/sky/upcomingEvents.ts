@@ -1,10 +1,15 @@
 import { isMilkyWayHiddenByGlow } from './core';
 import { findEclipseItem } from './lunarEclipses';
 import type { EclipseContact, SkyPlace } from './types';
-import { createNightContext, getObservingWindow } from './viewing';
+import { createNightContext } from './viewing';
 import { computeCoreWindow } from '../astronomy/milkyWayCore';
 import { computeNight } from '../astronomy/night';
-import { listScheduleEvents, type ScheduleEvent } from '../astronomy/nightSchedule';
+import {
+  getSunDownInterval,
+  listBoundaries,
+  listScheduleEvents,
+  type ScheduleEvent,
+} from '../astronomy/nightSchedule';
 import { getTonightDate } from '../astronomy/tonight';
 import type { Night } from '../astronomy/types';
 import { listNightDates } from '../time/nightDate';
@@ -19,15 +24,14 @@ export type UpcomingEvent =
 function listCoreEvents(place: SkyPlace, night: Night): UpcomingEvent[] {
   if (isMilkyWayHiddenByGlow(place)) return [];
   return computeCoreWindow(place, night)
-    .visibleIntervals.flatMap(({ startMs, endMs }): UpcomingEvent[] => [
-      { kind: 'core', name: 'coreUp', timeMs: startMs },
-      { kind: 'core', name: 'coreDown', timeMs: endMs },
-    ])
-    .filter(({ timeMs }) => timeMs !== night.darkness?.startMs && timeMs !== night.darkness?.endMs);
+    .visibleIntervals.flatMap((interval) =>
+      listBoundaries(interval, night.scoringWindow, 'coreUp', 'coreDown'),
+    )
+    .map((event) => ({ kind: 'core', ...event }));
 }
 
 function listNightEvents(place: SkyPlace, night: Night): UpcomingEvent[] {
-  const { startMs, endMs } = getObservingWindow(night);
+  const { startMs, endMs } = getSunDownInterval(night);
   const scheduleEvents = listScheduleEvents(place, night).filter(
     ({ name, timeMs }) =>
       name !== 'civilDusk' && name !== 'civilDawn' && startMs <= timeMs && timeMs <= endMs,

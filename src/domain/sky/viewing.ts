@@ -18,11 +18,6 @@ export function findSunBelowDegrees(location: Coordinates, night: Night, degrees
   return computeSunBelow(location, night.span, Math.sin(degrees * RADIANS_PER_DEGREE));
 }
 
-/** Sunset to sunrise, extended to the night's span where either is missing. */
-export function getObservingWindow({ sunsetMs, sunriseMs, span }: Night): Interval {
-  return { startMs: sunsetMs ?? span.startMs, endMs: sunriseMs ?? span.endMs };
-}
-
 export function createNightContext(place: SkyPlace, night: Night): NightContext {
   return {
     place,

@@ -76,17 +76,18 @@ export function UpcomingEvents({ place }: { place: Place }): ReactElement {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, isLargeText }) => ({
   note: { marginBottom: SPACING.md },
   row: {
     minHeight: MIN_TOUCH_SIZE + SPACING.xs,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
+    flexDirection: isLargeText ? 'column' : 'row',
+    alignItems: isLargeText ? 'flex-start' : 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
     paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.sm,
     borderTopWidth: 1,
     borderColor: colors.track,
   },
-  label: { flex: 1 },
+  label: { flexShrink: 1 },
 }));
