@@ -3,7 +3,7 @@ import { type AppDriver, LAS_VEGAS } from '../e2e/support/app';
 import { DEATH_VALLEY, openOptions, saveSpot, typeCoordinates } from '../e2e/support/savedPlaces';
 
 const SAVED = { path: '/saved', controls: { notificationPermission: 'granted' } } as const;
-const LONG_NAME = 'Grandma’s meadow behind the old Schwarzwaldhochstraße hut 🌌';
+const LONG_NAME = 'Grandma’s meadow behind the old Schwarzwaldhochstraße hut';
 
 async function addPlaces(app: AppDriver): Promise<void> {
   await saveSpot(app, { name: 'Backyard', ...LAS_VEGAS });

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Place } from '@/domain/place';
 import type { Trip } from '@/domain/trip';
-import { useTripUpdate } from '@/state/trips';
+import { useTripUpdate } from '@/state/useTripUpdate';
 import { usePlanTrip } from '@/state/usePlanTrip';
 import { useTonightDate } from '@/state/useScores';
 import { SPACING } from '@/theme/metrics';

@@ -1,4 +1,4 @@
-import { applyPartCap, computeCloudPart, computeGlowPart, MAX_PART } from '../scoring/parts';
+import { applyPartCap, CAP_THRESHOLD, computeCloudPart, computeGlowPart, MAX_PART } from '../scoring/parts';
 import type { ScorablePlace } from '../scoring/types';
 
 /** The lowest total that a cap can produce. */
@@ -7,7 +7,8 @@ export const MAX_THRESHOLD = 100;
 export const THRESHOLD_STEP = 5;
 
 export interface ThresholdLimit {
-  cause: 'glow' | 'usualCloud';
+  /** Under `glowCap` the total hardly varies, so a reachable threshold is reached on most nights. */
+  cause: 'glow' | 'glowCap' | 'usualCloud';
   maxTotal: number;
   /** The highest step of the threshold slider that the place can reach. */
   reachableThreshold: number;
@@ -32,8 +33,9 @@ export function findThresholdLimit(
     ? clearSkyTotal
     : computeMaxTotal(place.glowMag, Math.min(...place.usualCloudByMonth));
   if (maxTotal >= threshold) return null;
+  const glowCause = computeGlowPart(place.glowMag) < CAP_THRESHOLD ? 'glowCap' : 'glow';
   return {
-    cause: clearSkyTotal < threshold ? 'glow' : 'usualCloud',
+    cause: clearSkyTotal < threshold ? glowCause : 'usualCloud',
     maxTotal,
     reachableThreshold: Math.floor(maxTotal / THRESHOLD_STEP) * THRESHOLD_STEP,
   };

@@ -1,10 +1,13 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { Panel } from '@/components/Panel';
 import { TextField } from '@/components/TextField';
 import { type CoordinateProblem, parseCoordinates } from '@/domain/geo/parseCoordinates';
 import type { Coordinates } from '@/domain/place';
 import { useLocalizer, useServices } from '@/state/RuntimeContext';
+import { SPACING } from '@/theme/metrics';
 
 interface CoordinateFormProps {
   text: string;
@@ -25,7 +28,7 @@ export function CoordinateForm({ text, onChangeText, onSubmit }: CoordinateFormP
   }
 
   return (
-    <>
+    <Panel style={styles.panel}>
       <TextField
         label={t('saved.coordinates.label')}
         hint={t('saved.coordinates.hint')}
@@ -43,6 +46,8 @@ export function CoordinateForm({ text, onChangeText, onSubmit }: CoordinateFormP
         onSubmitEditing={submit}
       />
       <Button variant="secondary" label={t('saved.coordinates.preview')} onPress={submit} />
-    </>
+    </Panel>
   );
 }
+
+const styles = StyleSheet.create({ panel: { gap: SPACING.md } });

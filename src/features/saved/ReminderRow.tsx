@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SwitchRow } from '@/components/SwitchRow';
 import { useFailureToast } from '@/components/Toast';
 import { describePlaceName } from '@/i18n/placeText';
+import type { PermissionState } from '@/services/permission';
 import { requestNotificationPermission } from '@/state/reminders/permission';
 import { useLocalizer, useRuntime } from '@/state/RuntimeContext';
 import type { SavedPlace } from '@/state/savedPlaces';
 import { SPACING } from '@/theme/metrics';
-import type { PermissionState } from '@/services/permission';
 
 import { ThresholdNotice } from './ThresholdNotice';
 
@@ -35,7 +35,7 @@ export function ReminderRow({ saved, permission }: ReminderRowProps): ReactEleme
   }
 
   return (
-    <View style={styles.row}>
+    <>
       <SwitchRow
         icon={isDenied ? 'notifications-off-outline' : 'notifications-outline'}
         title={title}
@@ -48,11 +48,12 @@ export function ReminderRow({ saved, permission }: ReminderRowProps): ReactEleme
         <ThresholdNotice
           place={place}
           threshold={threshold}
+          style={styles.notice}
           onChange={(value) => reportFailure(runtime.saved.save(place, { threshold: value }))}
         />
       )}
-    </View>
+    </>
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingBottom: SPACING.xs } });
+const styles = StyleSheet.create({ notice: { marginTop: SPACING.xs, marginBottom: SPACING.md } });

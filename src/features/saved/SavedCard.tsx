@@ -88,7 +88,7 @@ export const SavedCard = memo(function SavedCard({
 });
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingTop: SPACING.xs, paddingBottom: 0, marginBottom: SPACING.md },
+  card: { gap: 0, paddingVertical: SPACING.xs, marginBottom: SPACING.md },
   heading: { marginTop: SPACING.sm },
   row: { flexDirection: 'row', alignItems: 'center' },
   place: { flex: 1 },

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { ListRow } from '@/components/ListRow';
-import { Panel, RowPanel } from '@/components/Panel';
+import { RowPanel } from '@/components/Panel';
 import { PlaceSearchResults } from '@/components/PlaceSearchResults';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
@@ -85,13 +85,13 @@ export function SourcePicker({ input, onChangeInput, onSelect, onOpenMap }: Sour
               onPress={onOpenMap}
             />
           </RowPanel>
-          <Panel>
-            <CoordinateForm
-              text={input.coordinateText}
-              onChangeText={(coordinateText) => onChangeInput({ ...input, coordinateText })}
-              onSubmit={(coordinates) => onSelect({ coordinates, isDevicePosition: false })}
-            />
-          </Panel>
+
+          <CoordinateForm
+            text={input.coordinateText}
+            onChangeText={(coordinateText) => onChangeInput({ ...input, coordinateText })}
+            onSubmit={(coordinates) => onSelect({ coordinates, isDevicePosition: false })}
+          />
+
           <Text variant="caption" tone="textMuted" isCentered>
             {t('saved.addSpot.privacy', { distance: formatDistance(ROUNDING_KM) })}
           </Text>

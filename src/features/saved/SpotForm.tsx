@@ -8,6 +8,7 @@ import { Notice } from '@/components/Notice';
 import { WeatherCredit } from '@/components/score/WeatherCredit';
 import { TextField } from '@/components/TextField';
 import { useToast } from '@/components/Toast';
+import { computeDistanceKm } from '@/domain/geo/distance';
 import { getPlaceName } from '@/domain/place';
 import type { Localizer } from '@/i18n/localizer';
 import { useLocalizer, useRuntime } from '@/state/RuntimeContext';
@@ -18,8 +19,11 @@ import type { SpotDraft } from './spotDraft';
 import { SpotPreview } from './SpotPreview';
 import { useNameField } from './useNameField';
 
+/** A town farther away than this would give a misleading name. */
+const MAX_NAMING_DISTANCE_KM = 25;
+
 function suggestName({ t, language }: Localizer, { place, nearestTown }: SpotDraft): string {
-  return nearestTown
+  return nearestTown && computeDistanceKm(nearestTown, place) <= MAX_NAMING_DISTANCE_KM
     ? t('common.nearTown', { town: getPlaceName(nearestTown, language) })
     : getPlaceName(place, language);
 }

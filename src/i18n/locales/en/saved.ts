@@ -43,6 +43,8 @@ export const saved = {
     denied: 'Notifications are off for Duskline, so reminders can’t reach you.',
     unreachable: {
       glow: 'Sky glow keeps this place at {{maxTotal}} or less, so it never reaches {{threshold}}.',
+      glowCap:
+        'Sky glow keeps this place at {{maxTotal}} or less, so it never reaches {{threshold}}. Most nights here score alike, so expect frequent reminders at a lower score.',
       usualCloud:
         'With the forecast off, this place scores {{maxTotal}} at most, so it never reaches {{threshold}}.',
     },
