@@ -13,6 +13,8 @@ import { Article, Topic } from './Article';
 
 type DatasetName = keyof typeof en.settings.sources.dataset;
 
+const PARK_SERVICE_HOST = 'www.nps.gov';
+const SPACE_WEATHER_HOST = 'www.swpc.noaa.gov';
 const DATASET_NAMES = Object.keys(en.settings.sources.dataset) as DatasetName[];
 
 function DatasetTopic({ name }: { name: DatasetName }): ReactElement | null {
@@ -50,10 +52,10 @@ export function DataSourcesScreen(): ReactElement {
           <WeatherCredit />
         </Topic>
         <Topic {...getTopicText('parks')}>
-          <Link url="https://www.nps.gov/" label="nps.gov" />
+          <Link url={`https://${PARK_SERVICE_HOST}/`} label={PARK_SERVICE_HOST} />
         </Topic>
         <Topic {...getTopicText('aurora')}>
-          <Link url="https://www.swpc.noaa.gov/" label="swpc.noaa.gov" />
+          <Link url={`https://${SPACE_WEATHER_HOST}/`} label={SPACE_WEATHER_HOST} />
         </Topic>
       </Section>
       <Section title={t('settings.sources.bundled')}>
