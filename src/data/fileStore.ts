@@ -27,6 +27,16 @@ export interface FileStore {
 
 export const MEGABYTE = 1_000_000;
 export const GIGABYTE = 1_000 * MEGABYTE;
+/** A backup leaves this much free, so that the database can still be written. */
+export const RESERVED_BYTES = 20 * MEGABYTE;
+
+/** Explains a failed write: the platforms' errors for a full disk have no common code. */
+export function isDiskFull(files: FileStore): Promise<boolean> {
+  return files.getFreeBytes().then(
+    (freeBytes) => freeBytes < RESERVED_BYTES,
+    () => false,
+  );
+}
 
 /** Deletes as many of `paths` as possible and never rejects: the cleanup at the next start retries the rest. */
 export async function discardFiles(files: FileStore, paths: FilePath[]): Promise<void> {

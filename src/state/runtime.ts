@@ -10,6 +10,7 @@ import type { Services } from '@/services/services';
 
 import { createEnvironment, type Environment } from './environment';
 import { createFeeds, type Feeds } from './feeds/feeds';
+import { createJournal, type JournalController } from './journal/journal';
 import { createLocalizerStore } from './localizer';
 import { createOrigin, type OriginController } from './origin';
 import { createSavedPlaces, type SavedPlacesController } from './savedPlaces';
@@ -26,6 +27,7 @@ export interface Runtime {
   environment: Environment;
   settings: SettingsController;
   saved: SavedPlacesController;
+  journal: JournalController;
   origin: OriginController;
   feeds: Feeds;
   scorer: StoreApi<Scorer>;
@@ -48,26 +50,28 @@ async function createRuntime(services: Services): Promise<Runtime> {
     createOrigin(catalog, settings, location),
   ]);
   const feeds = createFeeds(services, feedCache, settings, environment);
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      queries: {
+        networkMode: 'always',
+        staleTime: Infinity,
+        retry: false,
+        structuralSharing: false,
+        throwOnError: true,
+      },
+      mutations: { networkMode: 'always' },
+    },
+  });
 
   return {
     services,
     catalog,
     database,
-    queryClient: new QueryClient({
-      defaultOptions: {
-        queries: {
-          networkMode: 'always',
-          staleTime: Infinity,
-          retry: false,
-          structuralSharing: false,
-          throwOnError: true,
-        },
-        mutations: { networkMode: 'always' },
-      },
-    }),
+    queryClient,
     environment,
     settings,
     saved,
+    journal: createJournal(database, services, queryClient),
     origin,
     feeds,
     scorer: createScorerStore(feeds.forecasts.store, settings.store),

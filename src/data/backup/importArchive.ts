@@ -63,7 +63,9 @@ export async function importArchive(
       return {
         ...summary,
         photoCount: stagedNames.filter((name) => referencedNames.has(name)).length,
-        unreferencedPhotoNames: [...previousNames, ...stagedNames].filter((name) => !referencedNames.has(name)),
+        unreferencedPhotoNames: [...previousNames, ...stagedNames].filter(
+          (name) => !referencedNames.has(name),
+        ),
       };
     });
   } catch (error) {

@@ -1,12 +1,10 @@
-import { type FileStore, GIGABYTE, MEGABYTE } from '../fileStore';
+import { type FileStore, GIGABYTE, MEGABYTE, RESERVED_BYTES } from '../fileStore';
 import { BackupError } from './errors';
 
 export const MAX_ARCHIVE_BYTES = 64 * GIGABYTE;
 export const MAX_FILE_COUNT = 200_000;
 /** The data file and the zip's central directory are each parsed in memory. */
 export const MAX_DATA_BYTES = 64 * MEGABYTE;
-/** Left free, so that the database can still be written. */
-export const RESERVED_BYTES = 20 * MEGABYTE;
 
 export function checkLimit(name: string, value: number, limit: number): void {
   if (value > limit) throw new BackupError('oversized', `${name} is ${value}, above the limit of ${limit}`);

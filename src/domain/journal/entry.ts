@@ -1,4 +1,9 @@
+import { countGraphemes } from 'unicode-segmenter/grapheme';
+
+import { formatUtcDate } from '../time/nightDate';
+import { getUtcOffsetMs } from '../time/timeZone';
 import type { NightDate } from '../time/types';
+import { DAY_MS } from '../time/units';
 
 export const MAX_NOTE_LENGTH = 5_000;
 export const MAX_PHOTO_COUNT = 10;
@@ -30,15 +35,26 @@ export interface JournalEntry extends JournalDraft {
 
 export type EntryProblem = 'empty' | 'notesTooLong';
 
-/** Counts code points, so that an emoji is not counted as two UTF-16 units. */
+/** The date that a new entry starts with: last night until noon, then the coming night. */
+export function getDefaultEntryDate(nowMs: number, timeZone: string): NightDate {
+  return formatUtcDate(nowMs + getUtcOffsetMs(timeZone, nowMs) - DAY_MS / 2);
+}
+
+/** Counts as a reader does, so an emoji is one character. */
 export function countCharacters(text: string): number {
-  return Array.from(text).length;
+  return countGraphemes(text);
+}
+
+export function hasNotesOrPhotos({ notes, photoNames }: JournalContent): boolean {
+  return notes.trim() !== '' || photoNames.length > 0;
 }
 
 /** Why `content` cannot be saved as an entry, or null. A draft has no such limits. */
-export function findEntryProblem({ notes, photoNames, placeName }: JournalContent): EntryProblem | null {
-  if (countCharacters(notes) > MAX_NOTE_LENGTH) return 'notesTooLong';
-  return notes.trim() === '' && photoNames.length === 0 && placeName === null ? 'empty' : null;
+export function findEntryProblem(content: JournalContent): EntryProblem | null {
+  const { notes, placeName } = content;
+  // The first test spares an import from segmenting every note.
+  if (notes.length > MAX_NOTE_LENGTH && countCharacters(notes) > MAX_NOTE_LENGTH) return 'notesTooLong';
+  return hasNotesOrPhotos(content) || placeName !== null ? null : 'empty';
 }
 
 /** Equal for equal content. Omits `placeId`, which deleting a place clears without an edit. */

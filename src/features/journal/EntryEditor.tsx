@@ -1,0 +1,130 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Button } from '@/components/Button';
+import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { Notice } from '@/components/Notice';
+import { BackBar } from '@/components/screen/BackBar';
+import { Screen } from '@/components/screen/Screen';
+import { ScreenTitle } from '@/components/screen/ScreenTitle';
+import { TextField } from '@/components/TextField';
+import { countCharacters, findEntryProblem, MAX_NOTE_LENGTH } from '@/domain/journal/entry';
+import { createEditorSession, type EditorSource } from '@/state/journal/editorSession';
+import { useLocalizer, useRuntime } from '@/state/RuntimeContext';
+import { MIN_TOUCH_SIZE, SCREEN_PADDING, SPACING } from '@/theme/metrics';
+
+import { NightFields } from './NightFields';
+import { PhotoGrid } from './PhotoGrid';
+import { useEditorExit } from './useEditorExit';
+
+export function EntryEditor({ source }: { source: EditorSource }): ReactElement {
+  const runtime = useRuntime();
+  const { t, formatNumber } = useLocalizer();
+  const [session] = useState(() => createEditorSession(runtime, source));
+  const { content, draftStatus, isAddingPhotos } = useStore(session.store);
+  const { isBusy, failure, finish, leavePrompt } = useEditorExit(session);
+  const [confirmation, setConfirmation] = useState<'deleteEntry' | 'discardDraft' | null>(null);
+  const [hasTriedToSave, setHasTriedToSave] = useState(false);
+
+  const problem = findEntryProblem(content);
+  const lengths = {
+    length: formatNumber(countCharacters(content.notes)),
+    maxLength: formatNumber(MAX_NOTE_LENGTH),
+  };
+  const problemText = problem && t(`journal.editor.${problem}`, lengths);
+  const failureText =
+    failure && t(failure === 'diskFull' ? 'journal.editor.diskFull' : 'common.actionFailed');
+  const storageText = failureText ?? (draftStatus === 'failed' ? t('journal.draft.failed') : null);
+  const isLocked = isBusy || isAddingPhotos;
+
+  function saveEntry(): void {
+    setHasTriedToSave(true);
+    if (problemText) runtime.services.system.announce(problemText);
+    else void finish(session.save, t('journal.editor.saved'));
+  }
+
+  function finishConfirmed(): void {
+    setConfirmation(null);
+    if (confirmation === 'deleteEntry') void finish(session.deleteEntry, t('journal.deleteEntry.done'));
+    else void finish(session.discardDraft);
+  }
+
+  // Save and storage failures are in the header, which the keyboard never covers.
+  const header = (
+    <>
+      <BackBar>
+        <Button label={t('common.save')} disabled={isLocked} style={styles.save} onPress={saveEntry} />
+      </BackBar>
+      {storageText && (
+        <View role="alert" style={styles.storageNotice}>
+          <Notice icon="alert-circle-outline" isWarning message={storageText} />
+        </View>
+      )}
+    </>
+  );
+
+  return (
+    <Screen header={header}>
+      <ScreenTitle
+        overline={t(draftStatus === 'stored' ? 'journal.draft.kept' : 'journal.privateOverline')}
+        title={t(source.entry ? 'journal.editor.editTitle' : 'journal.editor.newTitle')}
+      />
+      <NightFields content={content} onChange={session.update} />
+      <TextField
+        label={t('journal.editor.notes')}
+        placeholder={t('journal.editor.notesPlaceholder')}
+        multiline
+        textAlignVertical="top"
+        value={content.notes}
+        onChangeText={(notes) => session.update({ notes })}
+        hint={t('journal.editor.noteLength', lengths)}
+        error={problem === 'notesTooLong' || hasTriedToSave ? problemText : null}
+        style={styles.notes}
+      />
+      <PhotoGrid session={session} />
+      {draftStatus !== 'none' && (
+        <Button
+          variant="plain"
+          label={t('journal.discardDraft.action')}
+          disabled={isLocked}
+          onPress={() => setConfirmation('discardDraft')}
+        />
+      )}
+      {source.entry && (
+        <Button
+          variant="destructive"
+          icon="trash-outline"
+          label={t('journal.deleteEntry.action')}
+          disabled={isLocked}
+          style={styles.delete}
+          onPress={() => setConfirmation('deleteEntry')}
+        />
+      )}
+      {confirmation && (
+        <ConfirmSheet
+          title={t(`journal.${confirmation}.title`)}
+          message={t(`journal.${confirmation}.message`)}
+          confirmLabel={t(confirmation === 'deleteEntry' ? 'common.delete' : 'journal.discardDraft.confirm')}
+          onConfirm={finishConfirmed}
+          onCancel={() => setConfirmation(null)}
+        />
+      )}
+      {leavePrompt && (
+        <ConfirmSheet
+          title={t('journal.leave.title')}
+          message={t('journal.leave.message')}
+          confirmLabel={t('journal.leave.confirm')}
+          {...leavePrompt}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  save: { minHeight: MIN_TOUCH_SIZE, marginVertical: SPACING.xs, marginRight: SPACING.md },
+  storageNotice: { paddingHorizontal: SCREEN_PADDING, paddingVertical: SPACING.xs },
+  notes: { minHeight: 168, maxHeight: 280 },
+  delete: { marginTop: SPACING.md },
+});

@@ -1,0 +1,63 @@
+export const backup = {
+  title: 'Backup',
+  intro:
+    'Duskline has no account, so a backup is the only way to move your journal to a new phone or get it back after a loss.',
+  megabytes: '{{value}} MB',
+  keepOpen: 'Keep this screen open until it finishes.',
+  export: {
+    title: 'Export',
+    message: 'Puts your journal, photos, saved places and settings into one zip file.',
+    caution: 'The file isn’t encrypted and shows where your spots are. Keep it somewhere private.',
+    action: 'Export a backup',
+    withoutPhotos: 'Export without photos',
+    running: 'Exporting… {{percent}}',
+    done: 'Backup created ({{size}})',
+    doneHint: 'If you closed the share sheet without saving the file, export again.',
+    missingPhotos_one: '{{count}} photo is no longer on this phone, so it isn’t in the backup.',
+    missingPhotos_other: '{{count}} photos are no longer on this phone, so they aren’t in the backup.',
+    problem: {
+      noSpace: 'Your phone doesn’t have room for the backup file. Free up some space, then try again.',
+      oversized: 'Your journal is larger than a backup can hold.',
+      failed: 'The backup couldn’t be created. Your data is unchanged. Please try again.',
+    },
+  },
+  import: {
+    title: 'Import',
+    message: 'Adds a backup to what is already on this phone, without duplicates.',
+    caution:
+      'If an entry was edited on both phones, you keep both versions. Data feeds that are off stay off.',
+    action: 'Import a backup',
+    running: 'Importing… {{percent}}',
+    done: 'Backup imported',
+    nothingNew: 'Everything in this backup is already on this phone.',
+    addedEntries_one: '{{count}} entry added',
+    addedEntries_other: '{{count}} entries added',
+    updatedEntries_one: '{{count}} entry updated',
+    updatedEntries_other: '{{count}} entries updated',
+    conflicts_one: '{{count}} entry was edited on both phones, so both versions are in your journal',
+    conflicts_other: '{{count}} entries were edited on both phones, so both versions are in your journal',
+    drafts_one: '{{count}} draft added',
+    drafts_other: '{{count}} drafts added',
+    photos_one: '{{count}} photo added',
+    photos_other: '{{count}} photos added',
+    places_one: '{{count}} saved place added',
+    places_other: '{{count}} saved places added',
+    settings: 'Settings restored',
+    // Follows each of the problems below.
+    unchanged: 'Nothing on this phone was changed.',
+    problem: {
+      foreign: 'This file isn’t a Duskline backup. Choose the zip file that Duskline exported.',
+      damaged: 'This backup is damaged or incomplete. Copy it again, or export a new one.',
+      newer: 'This backup was made by a newer version of Duskline. Update the app, then try again.',
+      oversized: 'This file is too large to import.',
+      unsafePath: 'This zip file isn’t safe to open: it has files that point outside its own folder.',
+      unsupportedZip:
+        'This zip file has a password or uses an unusual compression. Unpack it, then zip it again with the standard options.',
+      severalBackups: 'This zip file holds more than one backup. Zip and import them one at a time.',
+      noSpace: 'Your phone doesn’t have room for this backup. Free up some space, then try again.',
+      failed: 'The backup couldn’t be imported. Check that the file is on this phone, then try again.',
+    },
+  },
+  limits:
+    'The limits are {{archiveGigabytes}} GB in all, {{fileCount}} files, {{photoMegabytes}} MB for one photo and {{dataMegabytes}} MB of text.',
+} as const;
