@@ -5,8 +5,10 @@ import { type ReactElement, Suspense, use } from 'react';
 import { Platform } from 'react-native';
 
 import { App } from '@/App';
+import type * as WidgetLayouts from '@/features/widgets/layouts';
 import type * as DeviceServices from '@/services/deviceServices';
 import type { Services } from '@/services/services';
+import { refreshInBackground } from '@/state/outputSync';
 
 import { createBrowserServices } from './browserServices';
 import { DevPanel } from './DevPanel';
@@ -16,9 +18,11 @@ import { applyInitialSettings, exposeTestHandle } from './testHandle';
 function createRuntimeServices(): Omit<Services, 'dataApi'> {
   if (Platform.OS === 'web') return createBrowserServices();
   // Required on demand, because some native modules throw when a browser evaluates them.
-  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  /* eslint-disable @typescript-eslint/no-require-imports */
+  const { WIDGET_LAYOUTS } = require('@/features/widgets/layouts') as typeof WidgetLayouts;
   const { createDeviceServices } = require('@/services/deviceServices') as typeof DeviceServices;
-  return createDeviceServices();
+  /* eslint-enable @typescript-eslint/no-require-imports */
+  return createDeviceServices(WIDGET_LAYOUTS);
 }
 
 const services = applyDevControls(createRuntimeServices());
@@ -34,6 +38,7 @@ function DevApp(): ReactElement {
   );
 }
 
+services.widgets.registerRedrawHandler(() => refreshInBackground(services));
 exposeTestHandle(services);
 registerRootComponent(() => (
   <Suspense>

@@ -1,6 +1,6 @@
 import { HOUR_MS } from './time/units';
 
-const STALE_AGE_MS = 12 * HOUR_MS;
+export const STALE_AGE_MS = 12 * HOUR_MS;
 
 export type FeedStatus =
   | { state: 'off' }

@@ -1,0 +1,5 @@
+import type { WatchService } from '@/services/watch';
+
+export function createFakeWatch(): WatchService {
+  return { publish: jest.fn(async () => undefined) };
+}

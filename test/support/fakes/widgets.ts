@@ -1,0 +1,5 @@
+import type { WidgetsService } from '@/services/widgets';
+
+export function createFakeWidgets(): WidgetsService {
+  return { publish: jest.fn(async () => undefined), registerRedrawHandler: jest.fn() };
+}
