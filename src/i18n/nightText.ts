@@ -15,16 +15,17 @@ export function describeMoonPhase({ t }: Localizer, night: Night): string {
   return t(`score.moonPhase.${getMoonPhaseName(night.moonIllumination, night.isMoonWaxing)}`);
 }
 
-/** "First quarter · sets 2:31 AM". */
-export function describeMoon(localizer: Localizer, night: Night, timeZone: string): string {
-  const { t, formatTime } = localizer;
+/** "Sets 2:31 AM" or "Up all night". */
+export function describeMoonStatus({ t, formatTime }: Localizer, night: Night, timeZone: string): string {
   const status = getMoonStatus(night);
-  return joinFacts(
-    describeMoonPhase(localizer, night),
-    'timeMs' in status
-      ? t(`night.moonStatus.${status.name}`, { time: formatTime(status.timeMs, timeZone) })
-      : t(`night.moonStatus.${status.name}`),
-  );
+  return 'timeMs' in status
+    ? t(`night.moonStatus.${status.name}`, { time: formatTime(status.timeMs, timeZone) })
+    : t(`night.moonStatus.${status.name}`);
+}
+
+/** "First quarter · Sets 2:31 AM". */
+export function describeMoon(localizer: Localizer, night: Night, timeZone: string): string {
+  return joinFacts(describeMoonPhase(localizer, night), describeMoonStatus(localizer, night, timeZone));
 }
 
 function formatUtcOffset(offsetMs: number): string {

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useLocalizer } from '@/state/RuntimeContext';
+import { SPACING } from '@/theme/metrics';
 
 import { Text } from '../Text';
 import { WeatherCredit } from './WeatherCredit';
@@ -10,7 +11,7 @@ import { WeatherCredit } from './WeatherCredit';
 export function PlanningFooter({ notes = [] }: { notes?: readonly string[] }): ReactElement {
   const { t } = useLocalizer();
   return (
-    <View>
+    <View style={styles.footer}>
       {[...notes, t('score.advice')].map((note) => (
         <Text key={note} variant="micro" tone="textMuted" isCentered>
           {note}
@@ -20,3 +21,5 @@ export function PlanningFooter({ notes = [] }: { notes?: readonly string[] }): R
     </View>
   );
 }
+
+const styles = StyleSheet.create({ footer: { gap: SPACING.xs } });

@@ -2,7 +2,7 @@ import { findBestMoonNight, findBestNight } from '../scoring/bestNight';
 import { getScoreBand } from '../scoring/rating';
 import type { NightScore } from '../scoring/types';
 
-/** The nights among which a place's best night is chosen. */
+/** The nights among which a place's best night is chosen, counting tonight. */
 export const OUTLOOK_NIGHT_COUNT = 30;
 
 export interface Outlook {

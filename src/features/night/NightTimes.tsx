@@ -9,7 +9,8 @@ import { listScheduleEvents, type ScheduleEventName } from '@/domain/astronomy/n
 import type { Night } from '@/domain/astronomy/types';
 import type { Place } from '@/domain/place';
 import { getLocalDate } from '@/domain/time/timeZone';
-import { describeMoon, describeTimeZone } from '@/i18n/nightText';
+import { joinFacts } from '@/i18n/joinText';
+import { describeMoonPhase, describeMoonStatus, describeTimeZone } from '@/i18n/nightText';
 import { useLocalizer } from '@/state/RuntimeContext';
 import { SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/theme';
@@ -36,9 +37,12 @@ export function NightTimes({ place, night }: { place: Place; night: Night }): Re
       <View accessible style={styles.row}>
         <TexturedMoon night={night} lat={place.lat} size={52} />
         <View style={styles.fill}>
-          <Text variant="name">{describeMoon(localizer, night, timeZone)}</Text>
+          <Text variant="name">{describeMoonPhase(localizer, night)}</Text>
           <Text variant="caption" tone="textMuted">
-            {t('score.fact.moonLit', { percent: formatPercent(100 * night.moonIllumination) })}
+            {joinFacts(
+              t('score.fact.moonLit', { percent: formatPercent(100 * night.moonIllumination) }),
+              describeMoonStatus(localizer, night, timeZone),
+            )}
           </Text>
         </View>
       </View>

@@ -33,10 +33,7 @@ export function MonthChart({ bars, label }: { bars: readonly MonthBar[]; label?:
   const styles = useStyles();
   const localizer = useLocalizer();
   return (
-    <View
-      {...(label ? { accessible: true, role: 'img', 'aria-label': label } : { 'aria-hidden': true })}
-      style={styles.chart}
-    >
+    <View accessible={!!label} role="img" aria-label={label} aria-hidden={!label} style={styles.chart}>
       {bars.map(({ heightFraction, fill, valueText }, monthIndex) => (
         <View key={monthIndex} style={styles.month}>
           {!!valueText && (

@@ -38,9 +38,8 @@ export function PeriodCard({ place, period, score, isBest, onOpen }: PeriodCardP
 
   const [start = '', end] = period.weekendDates.map((date) => formatDate(date, 'short'));
   const weekend = end ? t('format.range', { start, end }) : start;
-  const overline = joinFacts(formatDate(score.nightDate, 'monthYear'), isBest && t('place.year.best'));
   const newMoon = t('place.year.newMoon', { date: formatDate(period.newMoonDate, 'dayMonth') });
-  const cap = describeCap(localizer, score);
+  const remark = joinFacts(isBest && t('place.year.best'), describeCap(localizer, score));
   const facts = [
     { label: t('place.year.darkness'), value: formatHours(score.night.darknessHours) },
     { label: t('place.year.core'), value: formatHours(computeCoreWindow(place, score.night).moonFreeHours) },
@@ -51,11 +50,10 @@ export function PeriodCard({ place, period, score, isBest, onOpen }: PeriodCardP
     <Panel isPrimary={isBest} testID="new-moon-period" style={styles.card}>
       <Touchable
         aria-label={joinSpoken(
-          overline,
+          newMoon,
           weekend,
           describeScore(localizer, score),
-          newMoon,
-          cap,
+          remark,
           ...facts.flatMap(({ label, value }) => [label, value]),
         )}
         onPress={() => onOpen(score.nightDate)}
@@ -64,10 +62,10 @@ export function PeriodCard({ place, period, score, isBest, onOpen }: PeriodCardP
         <View style={styles.heading}>
           <ScoreRing total={score.total} size={54} />
           <View style={styles.title}>
-            <Text variant="overline">{overline}</Text>
+            <Text variant="overline">{newMoon}</Text>
             <Text variant="name">{weekend}</Text>
-            <Text variant="caption" tone="textMuted">
-              {joinFacts(newMoon, cap)}
+            <Text variant="caption" tone={isBest ? 'accentBright' : 'textMuted'}>
+              {remark || t(`score.rating.${score.rating}`)}
             </Text>
           </View>
           <Icon name="chevron-forward" size={18} />

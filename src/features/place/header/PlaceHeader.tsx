@@ -35,7 +35,7 @@ function Verdict({ place, score }: Pick<PlaceHeaderProps, 'place' | 'score'>): R
   const styles = useStyles();
   const localizer = useLocalizer();
   const bestHours = useScorer().getBestHours(place, score.nightDate);
-  // The block never shrinks, so that the timeline and calendar below stay under the finger between nights.
+  // The block keeps its greatest height until the forecast changes, so the calendar stays under the finger.
   const [minHeight, setMinHeight] = useState(0);
   return (
     <View style={{ minHeight }} onLayout={({ nativeEvent }) => setMinHeight(nativeEvent.layout.height)}>
@@ -85,6 +85,7 @@ export function PlaceHeader({ place, ...props }: PlaceHeaderProps): ReactElement
   const styles = useStyles();
   const localizer = useLocalizer();
   const { t } = localizer;
+  const forecastFetchedAtMs = useScorer().getForecast(place)?.fetchedAtMs;
   const countryName = useCountryNames()(place.countryCode);
   const region = place.countryCode === 'US' ? (place.adminArea ?? countryName) : countryName;
   return (
@@ -102,7 +103,7 @@ export function PlaceHeader({ place, ...props }: PlaceHeaderProps): ReactElement
           </View>
         }
       />
-      <Verdict place={place} score={score} />
+      <Verdict key={forecastFetchedAtMs} place={place} score={score} />
       {place.darkSkyCategory && (
         <View style={styles.fact}>
           <Icon name="ribbon-outline" size={16} tone="accent" />

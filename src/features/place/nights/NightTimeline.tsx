@@ -14,7 +14,7 @@ import type { Outlook } from '@/domain/planning/outlook';
 import { getScoreBand } from '@/domain/scoring/rating';
 import type { NightScore } from '@/domain/scoring/types';
 import type { NightDate } from '@/domain/time/types';
-import { describeMoon } from '@/i18n/nightText';
+import { describeMoonPhase, describeMoonStatus } from '@/i18n/nightText';
 import { useLocalizer } from '@/state/RuntimeContext';
 import { SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/theme';
@@ -55,7 +55,10 @@ function NightSummary({
       <View style={styles.fill}>
         <Text variant="name">{formatDate(score.nightDate, 'short')}</Text>
         <Text variant="caption" tone="textMuted">
-          {describeMoon(localizer, score.night, place.timeZone)}
+          {describeMoonPhase(localizer, score.night)}
+        </Text>
+        <Text variant="caption" tone="textMuted">
+          {describeMoonStatus(localizer, score.night, place.timeZone)}
         </Text>
       </View>
       <View style={styles.total}>

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { getUtcOffsetMs } from '@/domain/time/timeZone';
 import { HOUR_MS } from '@/domain/time/units';
@@ -35,6 +36,8 @@ export function HourTable({ label, timesMs, timeZone, rows }: HourTableProps): R
   const styles = useStyles();
   const { isNightVision } = useTheme();
   const { t, formatHour, formatTime, formatNumber } = useLocalizer();
+  const [viewportWidth, setViewportWidth] = useState(Infinity);
+  const [contentWidth, setContentWidth] = useState(0);
   const maxOpacity = MAX_SHADE_OPACITY[isNightVision ? 'nightVision' : 'default'];
 
   function formatValue({ values, fractionDigits }: HourRow, index: number): string | null {
@@ -87,27 +90,39 @@ export function HourTable({ label, timesMs, timeZone, rows }: HourTableProps): R
   }
 
   return (
-    <View style={styles.table}>
-      <View aria-hidden style={styles.labels}>
-        {rows.map((row) => (
-          <View key={row.label} style={styles.label}>
-            <Text variant="micro" tone="textMuted" maxScale={MAX_TEXT_SCALE} numberOfLines={1}>
-              {row.label}
-            </Text>
-          </View>
-        ))}
+    <>
+      <View style={styles.table}>
+        <View aria-hidden style={styles.labels}>
+          {rows.map((row) => (
+            <View key={row.label} style={styles.label}>
+              <Text variant="micro" tone="textMuted" maxScale={MAX_TEXT_SCALE} numberOfLines={1}>
+                {row.label}
+              </Text>
+            </View>
+          ))}
+        </View>
+        <ScrollView
+          horizontal
+          role="group"
+          aria-label={label}
+          tabIndex={0}
+          showsHorizontalScrollIndicator={false}
+          onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
+          onContentSizeChange={setContentWidth}
+          contentContainerStyle={styles.columns}
+        >
+          {timesMs.map(renderColumn)}
+        </ScrollView>
       </View>
-      <ScrollView
-        horizontal
-        role="group"
-        aria-label={label}
-        tabIndex={0}
-        showsHorizontalScrollIndicator={!isNightVision}
-        contentContainerStyle={styles.columns}
-      >
-        {timesMs.map(renderColumn)}
-      </ScrollView>
-    </View>
+      {contentWidth > viewportWidth + CELL_GAP && (
+        <View aria-hidden style={styles.hint}>
+          <Text variant="micro" tone="accent" maxScale={MAX_TEXT_SCALE}>
+            {t('place.weather.scrollHint')}
+          </Text>
+          <Icon name="arrow-forward" size={12} tone="accent" />
+        </View>
+      )}
+    </>
   );
 }
 
@@ -121,6 +136,7 @@ const useStyles = createStyles(({ colors, fontScale }) => {
     columns: { flexGrow: 1, gap: CELL_GAP },
     column: { flexGrow: 1, minWidth: 25 * scale, gap: CELL_GAP },
     cell: { height: cellHeight, justifyContent: 'center' },
+    hint: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: SPACING.xs },
     shade: { ...StyleSheet.absoluteFill, borderRadius: 6, backgroundColor: colors.cloud },
   };
 });

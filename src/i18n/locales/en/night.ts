@@ -4,12 +4,12 @@ export const night = {
   openPlace: 'All nights at this place',
   scoreGuide: 'How the score works',
   cloudSource: 'Clouds: {{source}}',
-  // The second half of a line such as "First quarter · sets 2:31 AM".
+  // Each describes the Moon, under the name of its phase.
   moonStatus: {
-    moonrise: 'rises {{time}}',
-    moonset: 'sets {{time}}',
-    moonUp: 'up all night',
-    moonDown: 'down all night',
+    moonrise: 'Rises {{time}}',
+    moonset: 'Sets {{time}}',
+    moonUp: 'Up all night',
+    moonDown: 'Down all night',
   },
   parts: {
     title: 'Why this score',

@@ -60,9 +60,9 @@ export const place = {
     // Marks the best of the next 30 nights.
     best: 'Best night',
     summary_one:
-      'From {{worst}} on {{worstDate}} to {{best}} on {{bestDate}}. {{count}} night scores 60 or more.',
+      'Highest {{best}} on {{bestDate}}, lowest {{worst}} on {{worstDate}}. {{count}} night scores 60 or more.',
     summary_other:
-      'From {{worst}} on {{worstDate}} to {{best}} on {{bestDate}}. {{count}} nights score 60 or more.',
+      'Highest {{best}} on {{bestDate}}, lowest {{worst}} on {{worstDate}}. {{count}} nights score 60 or more.',
     play: 'Play the 30 scores as sound',
     stop: 'Stop the sound',
     soundGuide: 'A higher note is a darker night. A tick starts each week, and a trill marks the best night.',
@@ -119,6 +119,7 @@ export const place = {
       precipMm: 'Precip.',
     },
     cellSpoken: '{{row}}: {{value}}',
+    scrollHint: 'Swipe for later hours',
     unknownValue: 'unknown',
     units:
       'Smoke is PM2.5 in µg/m³; above 75 it caps the score. Precipitation is in mm. A dash means unknown.',
