@@ -1,5 +1,5 @@
-import { createLevelOrientation } from '@/domain/skyChart/orientation';
 import type { HorizontalPosition } from '@/domain/sky/coordinates';
+import { createLevelOrientation } from '@/domain/skyChart/orientation';
 import type { MotionAccess, MotionService } from '@/services/motion';
 
 declare global {

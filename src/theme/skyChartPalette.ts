@@ -1,5 +1,5 @@
-import type { StarTint } from '@/domain/skyChart/starStyles';
 import type { PlanetName } from '@/domain/sky/types';
+import type { StarTint } from '@/domain/skyChart/starStyles';
 
 import { NIGHT_VISION_PALETTE } from './palettes';
 import { useTheme } from './theme';

@@ -68,6 +68,7 @@ export default [
     now: '2027-01-08T11:30:00Z',
     prepare: waitForChart,
   },
+  { name: 'skyChart-town-glow', path: '/place/us-jotr/sky', now: BEFORE_DAWN, prepare: waitForChart },
   {
     name: 'skyChart-denied',
     ...beforeDawn,

@@ -1,4 +1,3 @@
-import type { Vector3 } from '../sky/coordinates';
 import { type ChartLabel, layOutLabels } from './labelLayout';
 import { convertHorizontalToVector } from './orientation';
 import {
@@ -13,6 +12,7 @@ import {
 } from './projection';
 import type { ChartScene, SceneGlow, SceneObject } from './scene';
 import { GLOW_SECTOR_COUNT } from './townGlow';
+import type { Vector3 } from '../sky/coordinates';
 
 /** Where to draw a fixed picture: its centre, scale, clockwise rotation in radians, and opacity. */
 export interface Sprite extends ScreenPoint {
@@ -51,12 +51,11 @@ const TARGET_MARGIN = 12;
 const ARROW_DISTANCE = 72;
 const TAP_RADIUS = 36;
 
-/** A short vertical line below the horizon at each of the 16 compass points. */
-const COMPASS_TICKS = Array.from({ length: 16 }, (_, index) =>
-  [0, -0.7].flatMap((altitudeDegrees) =>
-    convertHorizontalToVector({ altitudeDegrees, azimuthDegrees: 22.5 * index }),
-  ),
-).flat();
+export const COMPASS_AZIMUTHS = Array.from({ length: 16 }, (_, index) => 22.5 * index);
+/** A short vertical line below the horizon at each compass point. */
+const COMPASS_TICKS = COMPASS_AZIMUTHS.flatMap((azimuthDegrees) =>
+  [0, -0.7].flatMap((altitudeDegrees) => convertHorizontalToVector({ altitudeDegrees, azimuthDegrees })),
+);
 
 function createSprite({ x, y }: ScreenPoint, rotation = 0, scale = 1, opacity = 1): Sprite {
   return { x, y, rotation, scale, opacity };
@@ -128,7 +127,7 @@ export function projectFrame(camera: Camera, { scene, labels, target }: ChartCon
   const twilight = {
     direction: scene.sun,
     radiusDegrees: TWILIGHT_RADIUS_DEGREES,
-    opacity: scene.light.twilight,
+    opacity: scene.light.twilight * (1 - scene.light.daylight),
   };
   const hazeScale = (HAZE_SIZE_PER_SCALE * camera.scale) / SOFT_SPRITE_SIZE;
   // The haze is straight, so it fades as the view rises and the horizon curves.
@@ -144,7 +143,7 @@ export function projectFrame(camera: Camera, { scene, labels, target }: ChartCon
     moon: projectMoon(camera, scene),
   };
   for (const { name, direction } of scene.planets) sprites[name] = projectBody(camera, direction);
-  for (const placed of layOutLabels(camera, labels)) sprites[placed.label.id] = createSprite(placed);
+  for (const placed of layOutLabels(camera, labels)) sprites[placed.id] = createSprite(placed);
   return { paths, sprites };
 }
 

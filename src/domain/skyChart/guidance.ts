@@ -1,6 +1,6 @@
+import { convertHorizontalToVector } from './orientation';
 import { normalizeLongitude, RADIANS_PER_DEGREE } from '../geo/angle';
 import { computeSeparationDegrees, type HorizontalPosition } from '../sky/coordinates';
-import { convertHorizontalToVector } from './orientation';
 
 export type Guidance =
   { instruction: 'arrived' } | { instruction: 'left' | 'right' | 'up' | 'down'; degrees: number };

@@ -1,5 +1,5 @@
+import { type Camera, isOnScreen, projectDirection, type ScreenPoint } from './projection';
 import type { Vector3 } from '../sky/coordinates';
-import { type Camera, projectDirection, type ScreenPoint } from './projection';
 
 export interface ChartLabel {
   id: string;
@@ -10,44 +10,69 @@ export interface ChartLabel {
   markerRadius: number;
 }
 
-/** `x` and `y` are the label's centre. */
-export interface PlacedLabel extends ScreenPoint {
-  label: ChartLabel;
+/** `x` and `y` are the centre. */
+interface Box extends ScreenPoint {
+  width: number;
+  height: number;
 }
 
-const LABEL_GAP = 4;
+export interface PlacedLabel extends Box {
+  id: string;
+}
 
-function isInsideViewport({ viewport }: Camera, { x, y, label }: PlacedLabel): boolean {
+const SIDE_GAP = 3;
+
+function isInsideViewport({ viewport }: Camera, { x, y, width, height }: Box): boolean {
+  const isInsideWidth = x >= width / 2 && x <= viewport.width - width / 2;
+  return isInsideWidth && y >= viewport.top + height / 2 && y <= viewport.bottom - height / 2;
+}
+
+function areOverlapping(first: Box, second: Box): boolean {
   return (
-    x >= label.width / 2 &&
-    x <= viewport.width - label.width / 2 &&
-    y >= viewport.top + label.height / 2 &&
-    y <= viewport.bottom - label.height / 2
+    Math.abs(first.x - second.x) < (first.width + second.width) / 2 &&
+    Math.abs(first.y - second.y) < (first.height + second.height) / 2
   );
 }
 
-function areOverlapping(first: PlacedLabel, second: PlacedLabel): boolean {
-  return (
-    Math.abs(first.x - second.x) < (first.label.width + second.label.width) / 2 + LABEL_GAP &&
-    Math.abs(first.y - second.y) < (first.label.height + second.label.height) / 2
-  );
+/** Above, below, right and left of the marker, in order of preference. */
+function listPlacements(
+  { id, width, height, markerRadius }: ChartLabel,
+  { x, y }: ScreenPoint,
+): PlacedLabel[] {
+  const placeAt = (offsetX: number, offsetY: number): PlacedLabel => ({
+    id,
+    width,
+    height,
+    x: x + offsetX,
+    y: y + offsetY,
+  });
+  if (markerRadius === 0) return [placeAt(0, 0)];
+  const offsetX = markerRadius + width / 2 + SIDE_GAP;
+  const offsetY = markerRadius + height / 2 + 1;
+  return [placeAt(0, -offsetY), placeAt(0, offsetY), placeAt(offsetX, 0), placeAt(-offsetX, 0)];
 }
 
-/** Places each label above or else below its marker. A label that would overlap an earlier one is omitted. */
+/** Omits a label whose every placement would cover a marker or an earlier label, or leave the uncovered sky. */
 export function layOutLabels(camera: Camera, labels: readonly ChartLabel[]): PlacedLabel[] {
-  const placedLabels: PlacedLabel[] = [];
-  const isFree = (candidate: PlacedLabel): boolean =>
-    isInsideViewport(camera, candidate) && !placedLabels.some((placed) => areOverlapping(placed, candidate));
-
+  const anchoredLabels: { label: ChartLabel; anchor: ScreenPoint }[] = [];
+  const occupiedBoxes: Box[] = [];
   for (const label of labels) {
     const anchor = projectDirection(camera, label.direction);
-    if (!anchor) continue;
-    const offset = label.markerRadius && label.markerRadius + label.height / 2;
-    const placement = [
-      { label, x: anchor.x, y: anchor.y - offset },
-      { label, x: anchor.x, y: anchor.y + offset },
-    ].find(isFree);
-    if (placement) placedLabels.push(placement);
+    if (!anchor || !isOnScreen(camera, anchor, 0)) continue;
+    anchoredLabels.push({ label, anchor });
+    const markerSize = 2 * label.markerRadius;
+    if (markerSize > 0)
+      occupiedBoxes.push({ x: anchor.x, y: anchor.y, width: markerSize, height: markerSize });
+  }
+
+  const isFree = (box: Box): boolean =>
+    isInsideViewport(camera, box) && !occupiedBoxes.some((occupied) => areOverlapping(occupied, box));
+  const placedLabels: PlacedLabel[] = [];
+  for (const { label, anchor } of anchoredLabels) {
+    const placement = listPlacements(label, anchor).find(isFree);
+    if (!placement) continue;
+    placedLabels.push(placement);
+    occupiedBoxes.push(placement);
   }
   return placedLabels;
 }

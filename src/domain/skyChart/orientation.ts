@@ -1,3 +1,10 @@
+import {
+  createAxisRotation,
+  getRotatedAxes,
+  interpolateQuaternions,
+  multiplyQuaternions,
+  type Quaternion,
+} from './quaternion';
 import { RADIANS_PER_DEGREE } from '../geo/angle';
 import {
   convertEquatorialToVector,
@@ -6,13 +13,6 @@ import {
   type Matrix3,
   type Vector3,
 } from '../sky/coordinates';
-import {
-  createAxisRotation,
-  getRotatedAxes,
-  interpolateQuaternions,
-  multiplyQuaternions,
-  type Quaternion,
-} from './quaternion';
 
 /**
  * The rotation from the device frame (x right, y to the top edge, z out of the screen) to the horizon frame.

@@ -1,6 +1,6 @@
+import { getViewAxes, type Orientation } from './orientation';
 import { RADIANS_PER_DEGREE } from '../geo/angle';
 import { type Matrix3, rotateVector, type Vector3 } from '../sky/coordinates';
-import { getViewAxes, type Orientation } from './orientation';
 
 /** In points. The sky fills all of it, and controls cover it above `top` and below `bottom`. */
 export interface Viewport {

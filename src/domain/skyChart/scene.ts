@@ -1,3 +1,8 @@
+import type { ChartLayers, MilkyWayBlobs, PointLayer, StarField } from './layers';
+import { convertHorizontalToVector } from './orientation';
+import { computeSkyLight, type SkyLight } from './skyLight';
+import { getStarStyle, STAR_STYLES, type StarStyle } from './starStyles';
+import { getSectorAzimuthDegrees } from './townGlow';
 import { RADIANS_PER_DEGREE } from '../geo/angle';
 import type { SkyCatalog } from '../sky/catalog';
 import {
@@ -11,11 +16,6 @@ import {
 import { getPlanetMagnitude, PLANET_NAMES } from '../sky/planets';
 import { getTargetPosition } from '../sky/targets';
 import type { PlanetName, SkyPlace, TargetId } from '../sky/types';
-import type { ChartLayers, MilkyWayBlobs, PointLayer, StarField } from './layers';
-import { convertHorizontalToVector } from './orientation';
-import { computeSkyLight, type SkyLight } from './skyLight';
-import { getStarStyle, STAR_STYLES, type StarStyle } from './starStyles';
-import { getSectorAzimuthDegrees } from './townGlow';
 
 /** A soft round light. */
 export interface SceneGlow {

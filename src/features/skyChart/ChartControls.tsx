@@ -5,6 +5,9 @@ import { useStore } from 'zustand';
 import { Chip } from '@/components/Chip';
 import type { IconName } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
+import { Text } from '@/components/Text';
+import { getCompassIndex } from '@/domain/geo/distance';
+import { COMPASS_AZIMUTHS } from '@/domain/skyChart/frame';
 import { useLocalizer } from '@/state/RuntimeContext';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/metrics';
 import { createStyles } from '@/theme/theme';
@@ -27,10 +30,25 @@ function RoundButton({ isOn, ...props }: RoundButtonProps): ReactElement {
   return (
     <IconButton
       {...props}
-      {...(isOn !== undefined && { role: 'switch', 'aria-checked': isOn })}
+      role={isOn === undefined ? 'button' : 'switch'}
+      aria-checked={isOn}
       tone={isOn ? 'accent' : 'textMuted'}
       style={[styles.button, isOn && styles.buttonOn]}
     />
+  );
+}
+
+/** Gives the direction when the horizon's compass points are out of view. */
+function FacingText({ controller }: { controller: ChartController }): ReactElement {
+  const { t, formatDirection } = useLocalizer();
+  const azimuthDegrees = useStore(
+    controller.store,
+    ({ view }) => COMPASS_AZIMUTHS[getCompassIndex(view.azimuthDegrees)]!,
+  );
+  return (
+    <Text variant="caption" tone="textMuted" maxScale={1.2} numberOfLines={2} style={useStyles().facing}>
+      {t('skyChart.facing', { direction: formatDirection(azimuthDegrees, 'short') })}
+    </Text>
   );
 }
 
@@ -81,7 +99,9 @@ export function ChartControls({
           onPress={onToggleSpeech}
         />
       )}
-      <View style={styles.spacer} />
+      <View style={styles.middle}>
+        <FacingText controller={controller} />
+      </View>
       <RoundButton
         icon="remove"
         label={t('skyChart.zoomOut')}
@@ -94,7 +114,8 @@ export function ChartControls({
 
 const useStyles = createStyles(({ colors }) => ({
   row: { flexDirection: 'row', gap: SPACING.sm, pointerEvents: 'box-none' },
-  spacer: { flex: 1, pointerEvents: 'none' },
+  middle: { flex: 1, justifyContent: 'center', pointerEvents: 'none' },
+  facing: { paddingHorizontal: SPACING.xs },
   button: {
     borderRadius: MIN_TOUCH_SIZE / 2,
     borderWidth: 1,

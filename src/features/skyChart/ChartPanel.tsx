@@ -73,7 +73,7 @@ export function ChartPanel({
   );
 
   function describeSubject(): string {
-    if (!target) return formatDate(night.nightDate, 'long');
+    if (!target) return t('skyChart.nightOf', { date: formatDate(night.nightDate, 'long') });
     return hiddenTargetId && bestTimeMs === null
       ? t('skyChart.belowHorizonAllNight')
       : describePosition(localizer, target);

@@ -28,8 +28,8 @@ function useGuidance({ store }: ChartController, target: HorizontalPosition): Gu
   const latestGuidance = useRef<Guidance | null>(null);
   useEffect(
     () =>
-      store.subscribe(({ pointing }) => {
-        const nextGuidance = pointing && computeGuidance(pointing, target, latestGuidance.current);
+      store.subscribe(({ view, isSensorDriven }) => {
+        const nextGuidance = isSensorDriven ? computeGuidance(view, target, latestGuidance.current) : null;
         if (JSON.stringify(nextGuidance) === JSON.stringify(latestGuidance.current)) return;
         latestGuidance.current = nextGuidance;
         setGuidance(nextGuidance);

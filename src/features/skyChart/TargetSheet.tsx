@@ -1,5 +1,5 @@
 import { type ReactElement, useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ListRow } from '@/components/ListRow';
 import { SegmentedControl } from '@/components/SegmentedControl';
@@ -85,7 +85,7 @@ export function TargetSheet({ place, night, timeMs, onSelect, onClose }: TargetS
           {t('skyChart.list.noResults', { query })}
         </Text>
       )}
-      <View>
+      <View style={styles.list}>
         {matchingRows.map((row) => (
           <ListRow
             key={row.targetId}
@@ -99,3 +99,6 @@ export function TargetSheet({ place, night, timeMs, onSelect, onClose }: TargetS
     </Sheet>
   );
 }
+
+// The minimum keeps the search field in place while the results shrink.
+const styles = StyleSheet.create({ list: { minHeight: 380 } });

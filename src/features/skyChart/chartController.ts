@@ -23,8 +23,10 @@ import { computeRotationDegrees } from '@/domain/skyChart/quaternion';
 
 interface ChartState {
   frame: ChartFrame;
-  /** Where the phone points. Null while the chart does not follow it. */
-  pointing: HorizontalPosition | null;
+  /** The centre of `frame`. */
+  view: HorizontalPosition;
+  /** True when `view` is where the phone points. */
+  isSensorDriven: boolean;
   /** What the user has added to the compass's heading by dragging. */
   correctionDegrees: number;
 }
@@ -56,7 +58,8 @@ const MIN_ALTITUDE_COSINE = 0.4;
 export function createChartController(initialPosition: HorizontalPosition): ChartController {
   const store = createStore<ChartState>(() => ({
     frame: { paths: {}, sprites: {} },
-    pointing: null,
+    view: initialPosition,
+    isSensorDriven: false,
     correctionDegrees: 0,
   }));
   let content: ChartContent | null = null;
@@ -86,7 +89,8 @@ export function createChartController(initialPosition: HorizontalPosition): Char
     camera = createCamera(viewport, orientation, zoom);
     store.setState({
       frame: projectFrame(camera, content),
-      pointing: sensorOrientation && getViewPosition(orientation),
+      view: getViewPosition(orientation),
+      isSensorDriven: sensorOrientation !== null,
     });
   }
 
@@ -129,6 +133,8 @@ export function createChartController(initialPosition: HorizontalPosition): Char
         manualPosition = getViewPosition(getGoal());
         isTracking = false;
       }
+      // Gliding from the dragged view to the first reading could pass over the target and signal an arrival.
+      if (isModeChange) orientation = null;
       sensorOrientation = nextOrientation;
       if (isModeChange || !isSettled()) requestFrame();
     },

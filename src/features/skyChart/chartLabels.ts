@@ -2,6 +2,7 @@ import type { TextStyle } from 'react-native';
 
 import type { TextTone } from '@/components/Text';
 import { getSkyCatalog } from '@/data/sky/skyCatalog';
+import { COMPASS_AZIMUTHS } from '@/domain/skyChart/frame';
 import type { ChartLabel } from '@/domain/skyChart/labelLayout';
 import { convertHorizontalToVector } from '@/domain/skyChart/orientation';
 import type { ChartScene } from '@/domain/skyChart/scene';
@@ -70,7 +71,6 @@ export interface TextLabel extends ChartLabel {
 const MAX_FONT_SCALE = 1.35;
 const LINE_HEIGHT = 1.5;
 const FULL_WIDTH_PATTERN = /[\u3000-\uffff]/;
-const COMPASS_AZIMUTHS = Array.from({ length: 16 }, (_, index) => 22.5 * index);
 const COMPASS_ALTITUDE_DEGREES = -2.8;
 
 type LabelSource = Pick<TextLabel, 'id' | 'kind' | 'text' | 'direction'> & { markerRadius?: number };

@@ -6,7 +6,7 @@ import type { Place } from '@/domain/place';
 import { chooseInitialTimeMs } from '@/domain/skyChart/chartTime';
 import type { NightDate } from '@/domain/time/types';
 import { useNowMs } from '@/state/RuntimeContext';
-import { useNightScore, useTonightDate } from '@/state/useScores';
+import { useScorer, useTonightDate } from '@/state/useScores';
 
 export interface ChartTime {
   night: Night;
@@ -25,15 +25,23 @@ const MAX_TIME_MS = Date.UTC(2100, 0, 1);
 export function useChartTime(place: Place, requestedDate?: NightDate, requestedMs?: number): ChartTime {
   const nowMs = useNowMs();
   const tonightDate = useTonightDate(place);
-  const isTimeValid = requestedMs !== undefined && requestedMs >= MIN_TIME_MS && requestedMs < MAX_TIME_MS;
-  const nightDate = requestedDate ?? (isTimeValid ? getTonightDate(place, requestedMs) : tonightDate);
-  const { night } = useNightScore(place, nightDate);
-  const [selectedMs, selectTime] = useState(() => chooseInitialTimeMs(night, nowMs, requestedMs));
+  const scorer = useScorer();
+  // A selected time keeps its night when tonight rolls over at sunrise.
+  const [selection, setSelection] = useState(() => {
+    const isTimeValid = requestedMs !== undefined && requestedMs >= MIN_TIME_MS && requestedMs < MAX_TIME_MS;
+    const nightDate = requestedDate ?? (isTimeValid ? getTonightDate(place, requestedMs) : tonightDate);
+    return {
+      nightDate,
+      timeMs: chooseInitialTimeMs(scorer.getScore(place, nightDate).night, nowMs, requestedMs),
+    };
+  });
+  const isLive = selection.timeMs === null;
+  const nightDate = isLive ? tonightDate : selection.nightDate;
   return {
-    night,
-    timeMs: selectedMs ?? nowMs,
+    night: scorer.getScore(place, nightDate).night,
+    timeMs: selection.timeMs ?? nowMs,
     isTonight: nightDate === tonightDate,
-    isLive: selectedMs === null,
-    selectTime,
+    isLive,
+    selectTime: (timeMs) => setSelection({ nightDate, timeMs }),
   };
 }

@@ -9,6 +9,10 @@ export const skyChart = {
   clearTarget: 'Stop looking for {{name}}',
   // `direction` is a compass point, such as "southeast", and `degrees` the height above the horizon.
   position: '{{direction}} · {{degrees}}° up',
+  // `direction` is a compass point, such as "southeast".
+  facing: 'Facing {{direction}}',
+  // `date` is like "Friday, April 9".
+  nightOf: 'Night of {{date}}',
   belowHorizon: 'Below the horizon',
   belowHorizonAllNight: 'Below the horizon all night',
   // Buttons that set the chart's time.
@@ -41,7 +45,7 @@ export const skyChart = {
     search: 'Search the sky',
     categoryLabel: 'Kind of object',
     category: {
-      highlights: 'Highlights',
+      highlights: 'Top picks',
       stars: 'Stars',
       constellations: 'Constellations',
       sights: 'Binoculars',
