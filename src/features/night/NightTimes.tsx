@@ -52,12 +52,14 @@ export function NightTimes({ place, night }: { place: Place; night: Night }): Re
         <View key={`${name} ${timeMs}`} accessible style={!isLargeText && styles.row}>
           {!isLargeText && <Icon name={EVENT_ICONS[name]} size={17} tone="accent" />}
           <Text style={!isLargeText && styles.fill}>{t(`night.times.${name}`)}</Text>
-          <Text variant="caption" tone="textMuted">
-            {formatDate(getLocalDate(timeZone, timeMs), 'weekdayShort')}
-          </Text>
-          <Text variant="bodyStrong" style={!isLargeText && styles.time}>
-            {formatTime(timeMs, timeZone)}
-          </Text>
+          <View style={styles.when}>
+            <Text variant="caption" tone="textMuted">
+              {formatDate(getLocalDate(timeZone, timeMs), 'weekdayShort')}
+            </Text>
+            <Text variant="bodyStrong" style={styles.time}>
+              {formatTime(timeMs, timeZone)}
+            </Text>
+          </View>
         </View>
       ))}
       <Text variant="micro" tone="textMuted">
@@ -71,5 +73,6 @@ const styles = StyleSheet.create({
   panel: { gap: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   fill: { flex: 1 },
-  time: { minWidth: 72, marginLeft: -SPACING.sm, textAlign: 'right' },
+  when: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs },
+  time: { minWidth: 72, textAlign: 'right' },
 });

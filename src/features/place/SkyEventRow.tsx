@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
@@ -27,12 +27,14 @@ export function SkyEventRow({
   return (
     <Touchable onPress={() => onOpen(event.nightDate)} style={styles.row}>
       <Icon name={SKY_EVENT_ICONS[event.item.kind]} size={15} tone="accent" />
-      <Text variant="caption" style={styles.name}>
-        {describeSkyEvent(localizer, event.item)}
-      </Text>
-      <Text variant="caption" tone="textMuted" style={styles.date}>
-        {localizer.formatDate(event.nightDate, 'short')}
-      </Text>
+      <View style={styles.text}>
+        <Text variant="caption" style={styles.label}>
+          {describeSkyEvent(localizer, event.item)}
+        </Text>
+        <Text variant="caption" tone="textMuted" style={styles.label}>
+          {localizer.formatDate(event.nightDate, 'short')}
+        </Text>
+      </View>
       <Icon name="chevron-forward" size={16} />
     </Touchable>
   );
@@ -40,6 +42,13 @@ export function SkyEventRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  name: { flex: 1 },
-  date: { maxWidth: '40%', textAlign: 'right' },
+  text: {
+    flex: 1,
+    paddingVertical: SPACING.xs,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+  label: { maxWidth: '100%' },
 });

@@ -101,7 +101,7 @@ export const CalendarDay = memo(function CalendarDay({
   );
 });
 
-const useStyles = createStyles(({ colors, fontScale }) => {
+const useStyles = createStyles(({ colors, fontScale, isNightVision }) => {
   const totalFontSize = 17 * Math.min(fontScale, MAX_TEXT_SCALE);
   return {
     day: {
@@ -113,7 +113,10 @@ const useStyles = createStyles(({ colors, fontScale }) => {
       borderWidth: 1,
       borderColor: 'transparent',
     },
-    forecast: { backgroundColor: colors.track },
+    // Red text keeps its contrast only on the darkest fill, which needs a border to be seen.
+    forecast: isNightVision
+      ? { backgroundColor: colors.surfaceRaised, borderColor: colors.border }
+      : { backgroundColor: colors.track },
     selected: { borderColor: colors.accent },
     heading: { flexDirection: 'row', alignItems: 'center', gap: 3 },
     total: { fontSize: totalFontSize, lineHeight: 1.25 * totalFontSize },

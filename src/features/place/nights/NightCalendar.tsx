@@ -1,5 +1,5 @@
 import { type ReactElement, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { Divider, Panel } from '@/components/Panel';
@@ -21,6 +21,7 @@ import type { NightDate } from '@/domain/time/types';
 import { useLocalizer } from '@/state/RuntimeContext';
 import { useScorer } from '@/state/useScores';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/metrics';
+import { createStyles } from '@/theme/theme';
 
 import { CalendarDay } from './CalendarDay';
 import { SkyEventRow } from '../SkyEventRow';
@@ -38,6 +39,7 @@ interface NightCalendarProps {
 const MAX_MONTHS_AHEAD = 12;
 
 function WeekdayRow({ anyDate }: { anyDate: NightDate }): ReactElement {
+  const styles = useStyles();
   const { firstWeekday, formatDate } = useLocalizer();
   const weekDates = listNightDates(addNights(anyDate, firstWeekday - getWeekday(anyDate)), DAYS_PER_WEEK);
   return (
@@ -61,6 +63,7 @@ export function NightCalendar({
   onOpen,
 }: NightCalendarProps): ReactElement {
   const { t, formatDate, firstWeekday } = useLocalizer();
+  const styles = useStyles();
   const scorer = useScorer();
   const [paging, setPaging] = useState({ selectedDate, monthOffset: 0 });
   const [arePastWeeksShown, setArePastWeeksShown] = useState(false);
@@ -131,19 +134,25 @@ export function NightCalendar({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ fontScale }) => ({
   panel: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs, gap: 3 },
   week: { flexDirection: 'row', gap: 3 },
   cell: { flex: 1, flexDirection: 'row' },
   footer: { paddingHorizontal: SPACING.sm },
-  guide: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  guideText: { flex: 1 },
+  guide: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+  },
+  guideText: { flexGrow: 1, flexShrink: 1, flexBasis: 110 * fontScale, paddingVertical: SPACING.xs },
   fold: {
     minHeight: MIN_TOUCH_SIZE,
-    maxWidth: '50%',
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
   },
   foldText: { flexShrink: 1 },
-});
+}));

@@ -121,7 +121,7 @@ export function NightTimeline({
       </Adjustable>
       <View style={styles.axis} aria-hidden>
         <SourceLegend />
-        <Text variant="micro" tone="textMuted">
+        <Text variant="micro" tone="textMuted" style={styles.lastDate}>
           {formatDate(getDateAt(-1), 'dayMonth')}
         </Text>
       </View>
@@ -153,7 +153,13 @@ const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   fill: { flex: 1 },
   total: { flexDirection: 'row', alignItems: 'center' },
-  bars: { flexDirection: 'row' },
-  axis: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.sm },
+  bars: { flexDirection: 'row', marginTop: SPACING.xs },
+  axis: {
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+  lastDate: { marginLeft: 'auto' },
   audio: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.sm, marginBottom: -SPACING.xs },
 });

@@ -71,5 +71,5 @@ export function SkyBrightness({ place, measurements }: SkyBrightnessProps): Reac
 const useStyles = createStyles(({ fontScale }) => ({
   panel: { gap: SPACING.md },
   columns: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-  column: { flexGrow: 1, flexShrink: 1, flexBasis: 120 * fontScale },
+  column: { flexGrow: 1, flexShrink: 1, flexBasis: 136 * fontScale },
 }));

@@ -27,7 +27,7 @@ export const place = {
   bestMoonNightTonight: 'Least moonlight: tonight',
   trip: {
     plan: 'I’m going',
-    planned: 'You’re going on {{date}}.',
+    planned: 'You’re going on {{date}}',
     // The button that moves a planned trip to the selected night.
     move: 'Move trip here',
     show: 'Show',
@@ -60,9 +60,9 @@ export const place = {
     // Marks the best of the next 30 nights.
     best: 'Best night',
     summary_one:
-      'Highest {{best}} on {{bestDate}}, lowest {{worst}} on {{worstDate}}. {{count}} night scores 60 or more.',
+      'Highest {{best}} ({{bestDate}}), lowest {{worst}} ({{worstDate}}). {{count}} night scores 60 or more.',
     summary_other:
-      'Highest {{best}} on {{bestDate}}, lowest {{worst}} on {{worstDate}}. {{count}} nights score 60 or more.',
+      'Highest {{best}} ({{bestDate}}), lowest {{worst}} ({{worstDate}}). {{count}} nights score 60 or more.',
     play: 'Play the 30 scores as sound',
     stop: 'Stop the sound',
     soundGuide: 'A higher note is a darker night. A tick starts each week, and a trill marks the best night.',
