@@ -48,7 +48,11 @@ export function PlaceScoreRow({
         <Text variant="caption" tone="textMuted">
           {subtitle}
         </Text>
-        {!accessory && isLargeText && <DipperCount score={score} lat={place.lat} />}
+        {!accessory && isLargeText && (
+          <View style={styles.stackedCount}>
+            <DipperCount score={score} lat={place.lat} />
+          </View>
+        )}
       </View>
       {accessory ?? (!isLargeText && <DipperCount score={score} lat={place.lat} />)}
     </Touchable>
@@ -57,5 +61,6 @@ export function PlaceScoreRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.sm + 2 },
-  text: { flex: 1, alignItems: 'flex-start' },
+  text: { flex: 1 },
+  stackedCount: { alignSelf: 'flex-start' },
 });

@@ -63,7 +63,7 @@ export const score = {
   credit: {
     weather: 'Weather data by Open-Meteo.com',
     licence: 'CC BY 4.0, modified',
-    smoke: 'Smoke: CAMS',
+    smoke: 'CAMS',
   },
   advice: 'Scores are planning estimates. Check conditions with the park before you go.',
   dial: {
