@@ -85,7 +85,7 @@ test('going back with a typed name asks first', async ({ app, page }) => {
   await typeCoordinates(app, '48,137; 11,575');
   await page.getByRole('textbox', { name: 'Name' }).fill('Balkon');
 
-  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
   await page.getByRole('button', { name: 'Discard' }).click();
 
   await expect(app.getByText('Keep your dark places')).toBeVisible();
@@ -193,7 +193,7 @@ test('500 places are virtualized, and keep their scroll position under another s
   expect(await cards.count()).toBeLessThan(30);
 
   await page.getByRole('button', { name: 'Settings' }).click();
-  await page.goBack();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
 
   await expect(cards.first()).toBeVisible();
   await expect(app.getByText('500 places')).not.toBeInViewport();

@@ -136,7 +136,7 @@ export default [
     async prepare(app) {
       await previewYellowstone(app);
       await app.page.getByRole('textbox', { name: 'Name' }).fill('West Thumb');
-      await app.page.getByRole('button', { name: 'Back' }).click();
+      await app.page.getByRole('button', { name: 'Back', exact: true }).click();
       await app.getByText('Discard this place?').waitFor();
     },
   },

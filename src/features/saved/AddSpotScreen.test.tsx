@@ -40,7 +40,7 @@ test('a name of spaces is refused with a message', async () => {
 
   await submitName('   ');
 
-  expect(screen.getByText(/at least one visible character/)).toBeOnTheScreen();
+  expect(await screen.findByText(/at least one visible character/)).toBeOnTheScreen();
   expect(listSaved()).toEqual([]);
 });
 

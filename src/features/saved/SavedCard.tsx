@@ -8,6 +8,7 @@ import { PlaceScoreRow } from '@/components/score/PlaceScoreRow';
 import { Text } from '@/components/Text';
 import { TripNotice } from '@/components/trip/TripNotice';
 import { describeOutlook, describeTripHeading } from '@/components/trip/tripText';
+import { DAYS_PER_WEEK } from '@/domain/planning/calendar';
 import { findBestNight } from '@/domain/scoring/bestNight';
 import { joinFacts } from '@/i18n/joinText';
 import { describePlaceKind, describePlaceName } from '@/i18n/placeText';
@@ -19,8 +20,6 @@ import { useNightScore, useTonightDate, useUpcomingScores } from '@/state/useSco
 import { SPACING } from '@/theme/metrics';
 
 import { ReminderRow } from './ReminderRow';
-
-const WEEK_NIGHT_COUNT = 7;
 
 interface SavedCardProps {
   saved: SavedPlace;
@@ -42,7 +41,7 @@ export const SavedCard = memo(function SavedCard({
   const tonightDate = useTonightDate(place);
   const isTripAhead = trip !== null && trip.nightDate >= tonightDate;
   const score = useNightScore(place, trip?.nightDate ?? tonightDate);
-  const bestScore = findBestNight(useUpcomingScores(place, WEEK_NIGHT_COUNT)) ?? score;
+  const bestScore = findBestNight(useUpcomingScores(place, DAYS_PER_WEEK)) ?? score;
   // Under a glow cap every night scores the same, so the cap says more than the best night does.
   const weekSummary =
     bestScore.capPart === 'glow'

@@ -8,7 +8,7 @@ import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { ForecastNotice } from '@/components/score/ForecastNotice';
-import { WeatherCredit } from '@/components/score/WeatherCredit';
+import { PlanningFooter } from '@/components/score/PlanningFooter';
 import { BrandBar } from '@/components/screen/BrandBar';
 import { Screen, ScreenFrame, useBottomInset } from '@/components/screen/Screen';
 import { ScreenTitle } from '@/components/screen/ScreenTitle';
@@ -107,10 +107,11 @@ function SavedList({ savedPlaces }: { savedPlaces: SavedPlace[] }): ReactElement
             {t('saved.noMatch', { query: query.trim() })}
           </Text>
         }
-        ListFooterComponent={<WeatherCredit />}
+        ListFooterComponent={<PlanningFooter />}
         // A new place is inserted at the top, and must come into view.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         showsVerticalScrollIndicator={!isNightVision}
         contentContainerStyle={{ paddingHorizontal: SCREEN_PADDING, paddingBottom: bottomInset }}
       />

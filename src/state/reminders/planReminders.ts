@@ -2,28 +2,19 @@ import {
   listReminderCandidates,
   type PlanningContext,
   type Reminder,
-  type ReminderCandidate,
   type ReminderSettings,
   selectDailyReminders,
 } from '@/domain/reminders/plan';
 import type { ScorablePlace } from '@/domain/scoring/types';
 
-/** Planning pauses after this long, so that hundreds of places never block a frame. */
-const MAX_SLICE_MS = 8;
+import { mapInSlices } from '../timeSlicer';
 
-/** Plans the reminders of all `savedPlaces`, and awaits `yieldToUi` between slices of the work. */
+/** Plans the reminders of all `savedPlaces`, and awaits `pause` between slices of the work. */
 export async function planReminders<Place extends ScorablePlace>(
   savedPlaces: readonly ReminderSettings<Place>[],
   context: PlanningContext<Place>,
-  yieldToUi: () => Promise<void>,
+  pause: () => Promise<void>,
 ): Promise<Reminder<Place>[]> {
-  const candidates: ReminderCandidate<Place>[] = [];
-  let deadlineMs = performance.now() + MAX_SLICE_MS;
-  for (const saved of savedPlaces) {
-    candidates.push(...listReminderCandidates(saved, context));
-    if (performance.now() < deadlineMs) continue;
-    await yieldToUi();
-    deadlineMs = performance.now() + MAX_SLICE_MS;
-  }
-  return selectDailyReminders(candidates);
+  const candidates = await mapInSlices(savedPlaces, (saved) => listReminderCandidates(saved, context), pause);
+  return selectDailyReminders(candidates.flat());
 }

@@ -1,5 +1,6 @@
 import type { Place } from '@/domain/place';
 import type { Reminder } from '@/domain/reminders/plan';
+import { createTaskQueue, type TaskQueue } from '@/domain/taskQueue';
 import { getLocalDate } from '@/domain/time/timeZone';
 import type { Localizer } from '@/i18n/localizer';
 import { describePlaceName } from '@/i18n/placeText';
@@ -7,8 +8,8 @@ import { describeCap } from '@/i18n/scoreText';
 import type { LocalNotification } from '@/services/notifications';
 import type { Services } from '@/services/services';
 
-import type { Environment } from '../environment';
 import type { Runtime } from '../runtime';
+import { yieldToUi } from '../timeSlicer';
 import { planReminders } from './planReminders';
 
 function createNotification(
@@ -35,20 +36,6 @@ function createNotification(
   };
 }
 
-/** Resolves after pending frames. Timers stop in the background, so there it resolves at once. */
-function yieldToUi({ store }: Environment): Promise<void> {
-  if (!store.getState().isForeground) return Promise.resolve();
-  return new Promise((resolve) => {
-    const timer = setTimeout(resume);
-    const unsubscribe = store.subscribe(resume);
-    function resume(): void {
-      clearTimeout(timer);
-      unsubscribe();
-      resolve();
-    }
-  });
-}
-
 async function replaceReminders({ services, environment, saved, scorer, localizer }: Runtime): Promise<void> {
   const { notifications, clock, system } = services;
   if ((await notifications.getPermission()) !== 'granted') return notifications.replaceScheduled([]);
@@ -65,12 +52,11 @@ async function replaceReminders({ services, environment, saved, scorer, localize
   );
 }
 
-const lastRuns = new WeakMap<Services, Promise<void>>();
+const queues = new WeakMap<Services, TaskQueue>();
 
 /** Replaces the scheduled notifications. Calls run in order, so an older plan never overwrites a newer one. */
 export function rescheduleReminders(runtime: Runtime): Promise<void> {
-  const startRun = (): Promise<void> => replaceReminders(runtime);
-  const run = lastRuns.get(runtime.services)?.then(startRun, startRun) ?? startRun();
-  lastRuns.set(runtime.services, run);
-  return run;
+  const enqueue = queues.get(runtime.services) ?? createTaskQueue();
+  queues.set(runtime.services, enqueue);
+  return enqueue(() => replaceReminders(runtime));
 }
