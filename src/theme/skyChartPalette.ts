@@ -2,9 +2,8 @@ import type { PlanetName } from '@/domain/sky/types';
 import type { StarTint } from '@/domain/skyChart/starStyles';
 
 import { NIGHT_VISION_PALETTE } from './palettes';
-import { useTheme } from './theme';
 
-interface SkyChartPalette {
+export interface SkyChartPalette {
   nightSky: string;
   twilightSky: string;
   daySky: string;
@@ -21,7 +20,7 @@ interface SkyChartPalette {
 }
 
 /** Even the day sky is dark, so that the labels keep their contrast. */
-const DEFAULT_CHART_PALETTE: SkyChartPalette = {
+export const DEFAULT_CHART_PALETTE: SkyChartPalette = {
   nightSky: '#03081A',
   twilightSky: '#0E1A45',
   daySky: '#17386B',
@@ -39,7 +38,7 @@ const DEFAULT_CHART_PALETTE: SkyChartPalette = {
 
 const { text: RED, background: BLACK } = NIGHT_VISION_PALETTE;
 
-const NIGHT_VISION_CHART_PALETTE: SkyChartPalette = {
+export const NIGHT_VISION_CHART_PALETTE: SkyChartPalette = {
   nightSky: BLACK,
   twilightSky: '#0D0300',
   daySky: '#1A0700',
@@ -54,7 +53,3 @@ const NIGHT_VISION_CHART_PALETTE: SkyChartPalette = {
   star: { blue: RED, neutral: RED, orange: RED },
   planet: { mercury: RED, venus: RED, mars: RED, jupiter: RED, saturn: RED },
 };
-
-export function useSkyChartPalette(): SkyChartPalette {
-  return useTheme().isNightVision ? NIGHT_VISION_CHART_PALETTE : DEFAULT_CHART_PALETTE;
-}

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { TexturedMoon } from '@/components/score/TexturedMoon';
 import { clamp } from '@/domain/clamp';
 import type { ChartScene } from '@/domain/skyChart/scene';
-import { useSkyChartPalette } from '@/theme/skyChartPalette';
 import { useTheme } from '@/theme/theme';
 
+import { useSkyChartPalette } from '../useSkyChartPalette';
 import { FrameSprite } from './FrameSprite';
 import { Glow } from './Glow';
 

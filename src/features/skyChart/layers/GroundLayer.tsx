@@ -2,8 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg from 'react-native-svg';
 
-import { useSkyChartPalette } from '@/theme/skyChartPalette';
-
+import { useSkyChartPalette } from '../useSkyChartPalette';
 import { FramePath } from './FramePath';
 
 export const GroundLayer = memo(function GroundLayer(): ReactElement {

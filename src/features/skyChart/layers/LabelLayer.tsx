@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
 
 import { Text } from '@/components/Text';
-import { useSkyChartPalette } from '@/theme/skyChartPalette';
 
+import { useSkyChartPalette } from '../useSkyChartPalette';
 import { FrameSprite } from './FrameSprite';
 import { LABEL_STYLES, type TextLabel } from '../chartLabels';
 

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { MILKY_WAY_SPRITE_IDS, SOFT_SPRITE_SIZE, TOWN_GLOW_SPRITE_IDS } from '@/domain/skyChart/frame';
 import type { SkyLight } from '@/domain/skyChart/skyLight';
-import { useSkyChartPalette } from '@/theme/skyChartPalette';
 
+import { useSkyChartPalette } from '../useSkyChartPalette';
 import { FrameSprite } from './FrameSprite';
 import { Glow } from './Glow';
 
@@ -31,7 +31,7 @@ const DiffuseLight = memo(function DiffuseLight(): ReactElement {
       </FrameSprite>
       {renderGlows(['twilight'], twilightGlow, 0.6)}
       {renderGlows(MILKY_WAY_SPRITE_IDS, milkyWay, 0.55)}
-      {renderGlows(TOWN_GLOW_SPRITE_IDS, townGlow, 0.5)}
+      {renderGlows(TOWN_GLOW_SPRITE_IDS, townGlow, 0.75)}
     </>
   );
 });

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { STAR_STYLES } from '@/domain/skyChart/starStyles';
-import { useSkyChartPalette } from '@/theme/skyChartPalette';
 
+import { useSkyChartPalette } from '../useSkyChartPalette';
 import { FramePath } from './FramePath';
 
 const HALO_SCALE = 2.1;
