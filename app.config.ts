@@ -6,16 +6,18 @@ import type { ExpoConfig } from 'expo/config';
 import { ios as permissionPrompts } from './assets/locales/en.json';
 import { version } from './package.json';
 import { readBuildSettings } from './plugins/buildSettings';
+import { listDevicePlugins } from './plugins/devicePlugins';
 import { LANGUAGES } from './src/domain/language';
 
 const APPLICATION_ID = 'app.duskline';
+const APP_GROUP = `group.${APPLICATION_ID}`;
 const BLACK = '#000000';
 const NAVY = '#081329';
 const GOLD = '#DDB05C';
 
 /** A function, because Expo caches this module before it sets NODE_ENV and loads .env. */
 export default function createConfig(): ExpoConfig {
-  const { apiUrl, googleMapsKeys } = readBuildSettings(process.env);
+  const { apiUrl, appleTeamId, googleMapsKeys } = readBuildSettings(process.env);
 
   return {
     name: 'Duskline',
@@ -31,6 +33,8 @@ export default function createConfig(): ExpoConfig {
     locales: Object.fromEntries(LANGUAGES.map((language) => [language, `./assets/locales/${language}.json`])),
     ios: {
       bundleIdentifier: APPLICATION_ID,
+      appleTeamId,
+      entitlements: { 'com.apple.security.application-groups': [APP_GROUP] },
       config: { usesNonExemptEncryption: false },
       infoPlist: { CFBundleAllowMixedLocalizations: true },
       privacyManifests: {
@@ -58,6 +62,8 @@ export default function createConfig(): ExpoConfig {
         monochromeImage: './assets/images/monochrome-icon.png',
         backgroundColor: NAVY,
       },
+      // Without it, Android 12 and later give the sky chart only five sensor readings a second.
+      permissions: ['android.permission.HIGH_SAMPLING_RATE_SENSORS'],
       // Declared by the project template or a library, for features that the app does not use.
       blockedPermissions: [
         'android.permission.ACTIVITY_RECOGNITION',
@@ -108,6 +114,7 @@ export default function createConfig(): ExpoConfig {
         'react-native-maps',
         { iosGoogleMapsApiKey: googleMapsKeys.ios, androidGoogleMapsApiKey: googleMapsKeys.android },
       ],
+      ...listDevicePlugins(APPLICATION_ID, APP_GROUP),
     ],
     extra: {
       apiUrl,

@@ -7,6 +7,8 @@ const config: KnipConfig = {
     '.': {
       entry: [
         'plugins/with*.ts',
+        // Bundled for the headset by plugins/devices/domeBundle.ts.
+        'src/features/headset/domeScript.ts',
         'test/benchmarks/*.ts',
         'test/benchmarks/support/runInChild.ts',
         'test/native/{*.test.ts,jest.config.js}',

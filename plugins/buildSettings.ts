@@ -2,6 +2,7 @@ type Environment = Record<string, string | undefined>;
 
 interface BuildSettings {
   apiUrl: string | undefined;
+  appleTeamId: string | undefined;
   googleMapsKeys: { ios: string | undefined; android: string | undefined };
 }
 
@@ -26,6 +27,7 @@ export function readBuildSettings(environment: Environment): BuildSettings {
   }
   return {
     apiUrl,
+    appleTeamId: readVariable(environment, 'APPLE_TEAM_ID'),
     googleMapsKeys: {
       ios: readVariable(environment, 'GOOGLE_MAPS_IOS_API_KEY'),
       android: readVariable(environment, 'GOOGLE_MAPS_ANDROID_API_KEY'),

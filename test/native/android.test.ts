@@ -25,6 +25,7 @@ describe('the Android project', () => {
     expect(await readPermissions({ isRemoved: false })).toEqual([
       'ACCESS_COARSE_LOCATION',
       'ACCESS_FINE_LOCATION',
+      'HIGH_SAMPLING_RATE_SENSORS',
       'INTERNET',
       'MODIFY_AUDIO_SETTINGS',
       'VIBRATE',

@@ -36,14 +36,18 @@ function generateNativeProjects(): void {
   const projectCopy = mkdtempSync(path.join(tmpdir(), 'duskline-prebuild-'));
   try {
     for (const input of PREBUILD_INPUTS.filter((name) => existsSync(path.join(REPOSITORY_ROOT, name)))) {
-      cpSync(path.join(REPOSITORY_ROOT, input), path.join(projectCopy, input), { recursive: true });
+      cpSync(path.join(REPOSITORY_ROOT, input), path.join(projectCopy, input), {
+        recursive: true,
+        filter: (source) => path.basename(source) !== 'node_modules',
+      });
     }
     symlinkSync(path.join(REPOSITORY_ROOT, 'node_modules'), path.join(projectCopy, 'node_modules'));
     runExpo(['prebuild', '--no-install'], projectCopy);
 
     rmSync(PREBUILD_DIRECTORY, { recursive: true, force: true });
-    for (const platform of PLATFORMS) {
-      cpSync(path.join(projectCopy, platform), path.join(PREBUILD_DIRECTORY, platform), { recursive: true });
+    // The Xcode project refers to targets/ beside ios/.
+    for (const name of [...PLATFORMS, 'targets']) {
+      cpSync(path.join(projectCopy, name), path.join(PREBUILD_DIRECTORY, name), { recursive: true });
     }
   } finally {
     rmSync(projectCopy, { recursive: true, force: true });

@@ -20,6 +20,7 @@ const nightSchema = z
     rating: z.string(),
     parts: z.array(partSchema),
     bestHours: z.string(),
+    bestHoursShort: z.string().describe('The times without their label, for small sizes.'),
     limit: z.string().nullable().describe('What caps or weakens the score.'),
     isCapped: z.boolean(),
     source: z.string().describe('The unknown feeds, the use of usual clouds, or the weather credit.'),

@@ -8,13 +8,13 @@ import type { FontName } from '@/theme/fonts';
 
 import type { MessageModel, NightModel, WidgetColor, WidgetModel } from './widgetModel';
 
-const PADDING = 12;
+const PADDING = 14;
 const RING_RADIUS = 21;
 const PART_GAP = 12;
 /** From this width, in dp, the details stand beside the ring. */
-const MIN_WIDE_WIDTH = 240;
+const MIN_WIDE_WIDTH = 280;
 /** From this height, in dp, a wide widget shows the four parts and a narrow one the large ring. */
-const MIN_TALL_HEIGHT = 150;
+const MIN_TALL_HEIGHT = 160;
 const TITLE_FONT: FontName = 'PlayfairDisplay_500Medium';
 const NUMERAL_FONT: FontName = 'Cinzel_400Regular';
 
@@ -52,13 +52,27 @@ function Ring({ night: { total, colors }, size }: { night: NightModel; size: num
   );
 }
 
-function Details({ night, fontSize }: { night: NightModel; fontSize: number }): ReactElement {
+function Details({ night, size }: { night: NightModel; size: WidgetSize }): ReactElement {
   const { colors } = night;
+  const isWide = size.width >= MIN_WIDE_WIDTH;
+  const isTall = size.height >= MIN_TALL_HEIGHT;
+  const fontSize = 11 + Number(isWide) + Number(isTall);
   return (
     <FlexWidget>
-      <Line text={night.placeName} fontSize={fontSize + 5} color={colors.text} fontFamily={TITLE_FONT} />
-      <Line text={night.bestHours} fontSize={fontSize} color={colors.bestHours} maxLines={2} />
-      {night.limit !== '' && <Line text={night.limit} fontSize={fontSize} color={colors.limit} />}
+      <Line
+        text={night.placeName}
+        fontSize={fontSize + (isTall ? 6 : 4)}
+        color={colors.text}
+        fontFamily={TITLE_FONT}
+      />
+      <Line
+        text={isWide ? night.bestHours : night.bestHoursShort}
+        fontSize={fontSize}
+        color={colors.bestHours}
+      />
+      {night.limit !== '' && (
+        <Line text={night.limit} fontSize={fontSize} color={colors.limit} maxLines={isTall ? 2 : 1} />
+      )}
       <Line text={night.footnote} fontSize={fontSize - 2} color={colors.textMuted} />
     </FlexWidget>
   );
@@ -94,7 +108,12 @@ function Night({ night, size }: { night: NightModel; size: WidgetSize }): ReactE
   const { colors } = night;
   const isTall = size.height >= MIN_TALL_HEIGHT;
   const heading = (
-    <Line text={night.heading} fontSize={11} color={colors.accent} fontFamily="Inter_600SemiBold" />
+    <Line
+      text={night.heading.toUpperCase()}
+      fontSize={10}
+      color={colors.accent}
+      fontFamily="Inter_600SemiBold"
+    />
   );
 
   if (size.width < MIN_WIDE_WIDTH) {
@@ -107,7 +126,7 @@ function Night({ night, size }: { night: NightModel; size: WidgetSize }): ReactE
             <Line text={night.rating} fontSize={14} color={colors.text} fontFamily={TITLE_FONT} />
           </FlexWidget>
         </FlexWidget>
-        <Details night={night} fontSize={11} />
+        <Details night={night} size={size} />
       </FlexWidget>
     );
   }
@@ -120,7 +139,7 @@ function Night({ night, size }: { night: NightModel; size: WidgetSize }): ReactE
         </FlexWidget>
         <FlexWidget>
           {heading}
-          <Details night={night} fontSize={isTall ? 13 : 12} />
+          <Details night={night} size={size} />
         </FlexWidget>
       </FlexWidget>
       {isTall && <PartBars night={night} width={size.width - 2 * PADDING} />}

@@ -80,7 +80,11 @@ export function IosWidget(props: { model?: WidgetModel }, environment: WidgetEnv
     return (
       <VStack alignment="leading" spacing={0}>
         {renderText(night.placeName, size + 5, colors.text, true)}
-        {renderText(night.bestHours, size, colors.bestHours)}
+        {renderText(
+          family === 'systemSmall' ? night.bestHoursShort : night.bestHours,
+          size,
+          colors.bestHours,
+        )}
         {night.limit !== '' && renderText(night.limit, size, colors.limit)}
         {renderText(night.footnote, size - 2, colors.textMuted)}
       </VStack>
@@ -115,12 +119,17 @@ export function IosWidget(props: { model?: WidgetModel }, environment: WidgetEnv
       case 'accessoryInline':
         return <Text>{scoreAndPlace}</Text>;
       case 'accessoryCircular':
-        return renderGauge(night);
+        return (
+          <ZStack alignment="bottom">
+            {renderGauge(night)}
+            {night.isStale && <Image systemName="clock" size={11} />}
+          </ZStack>
+        );
       case 'accessoryRectangular':
         return (
           <VStack alignment="leading" spacing={0}>
             {renderText(scoreAndPlace, 16, colors.text, true)}
-            {renderText(night.bestHours, 12, colors.text)}
+            {renderText(night.bestHoursShort, 12, colors.text)}
             {night.limit !== '' && renderText(night.limit, 12, colors.text)}
             {night.isStale && renderText(night.footnote, 10, colors.text)}
           </VStack>

@@ -19,6 +19,7 @@ export interface NightModel extends CommonModel {
   total: number;
   rating: string;
   bestHours: string;
+  bestHoursShort: string;
   /** Empty when nothing limits the night. */
   limit: string;
   /** The age of an old forecast, or else the source of the clouds. */
@@ -54,7 +55,7 @@ export function buildWidgetModel(outlook: Outlook, entry: OutlookEntry): WidgetM
     const { title, message, url } = outlook.fallback;
     return { kind: 'message', colors, url, title, message, spokenSummary: joinSpoken(title, message) };
   }
-  const { url, placeName, total, rating, bestHours, parts } = night;
+  const { url, placeName, total, rating, bestHours, bestHoursShort, parts } = night;
   return {
     kind: 'night',
     colors,
@@ -64,6 +65,7 @@ export function buildWidgetModel(outlook: Outlook, entry: OutlookEntry): WidgetM
     total,
     rating,
     bestHours,
+    bestHoursShort,
     limit: night.limit ?? '',
     footnote: entry.staleNotice ?? night.source,
     isStale: entry.staleNotice !== null,

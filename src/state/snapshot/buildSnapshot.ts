@@ -26,6 +26,7 @@ export async function buildSnapshot(input: SnapshotInput, pause: () => Promise<v
   const { nowMs, home, savedPlaces, nightVision, scorer, localizer } = input;
   const { t } = localizer;
   const nightVisionSteps = listNightVisionSteps(nightVision, home, nowMs);
+  await pause();
   const ageNotices = listAgeNotices(localizer);
 
   function scorePlace(place: Place): PlaceScores<Place> {

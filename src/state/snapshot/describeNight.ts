@@ -49,7 +49,7 @@ export function describeOutlookNight(
   scorer: Scorer,
   { place, score }: PlaceNight<Place>,
 ): OutlookNight {
-  const { t, formatDate } = localizer;
+  const { t, formatDate, formatTimeRange } = localizer;
   const { night, nightDate, total } = score;
   const bestInterval = scorer.getBestHours(place, nightDate);
   const placeName = describePlaceName(localizer, place);
@@ -57,7 +57,7 @@ export function describeOutlookNight(
   const limit = describeLimit(localizer, score);
   const source =
     describeUnknownFeeds(localizer, scorer.getForecast(place)) ??
-    t(score.cloudSource === 'usual' ? 'score.source.usual' : 'score.credit.weather');
+    t(score.cloudSource === 'usual' ? 'score.source.usual' : 'devices.weatherCredit');
 
   return {
     nightDate,
@@ -69,6 +69,7 @@ export function describeOutlookNight(
     rating: t(`score.rating.${score.rating}`),
     parts: PARTS.map((part) => ({ label: t(`score.part.${part}`), value: score[part] })),
     bestHours,
+    bestHoursShort: bestInterval ? formatTimeRange(bestInterval, place.timeZone) : bestHours,
     limit,
     isCapped: describeCap(localizer, score) !== null,
     source,

@@ -108,7 +108,7 @@ describe('with saved places', () => {
   it('credits the forecast while it counts, and names usual clouds beyond it', async () => {
     const { home } = await captureSnapshot(runtime);
 
-    expect(home.nights[0]!.source).toBe('Weather data by Open-Meteo.com');
+    expect(home.nights[0]!.source).toBe('Weather: Open-Meteo');
     expect(home.nights[12]!.source).toBe('Usual clouds only');
   });
 

@@ -1,6 +1,7 @@
 // Widgets and the watch have room for few words: keep each text about as short as the English one.
 export const devices = {
   noBestHours: 'No best hours',
+  weatherCredit: 'Weather: Open-Meteo',
   forecastOverHours: 'Forecast over {{hours}} h old',
   forecastOverDays_one: 'Forecast over {{count}} day old',
   forecastOverDays_other: 'Forecast over {{count}} days old',
