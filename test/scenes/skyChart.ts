@@ -68,7 +68,14 @@ export default [
     now: '2027-01-08T11:30:00Z',
     prepare: waitForChart,
   },
-  { name: 'skyChart-town-glow', path: '/place/us-jotr/sky', now: BEFORE_DAWN, prepare: waitForChart },
+  {
+    name: 'skyChart-town-glow',
+    now: BEFORE_DAWN,
+    async prepare(app) {
+      await restartWithSensors(app, '/place/us-jotr/sky');
+      await pointPhone(app, 230, 22);
+    },
+  },
   {
     name: 'skyChart-denied',
     ...beforeDawn,

@@ -87,9 +87,11 @@ export function ChartPanel({
       showsVerticalScrollIndicator={false}
     >
       <View style={styles.row}>
-        <View style={styles.fill}>
-          <Text variant="name">{targetName ?? describePlaceName(localizer, place)}</Text>
-          <Text variant="caption">{describeSubject()}</Text>
+        <View style={styles.heading}>
+          <Text variant="name" style={styles.name}>
+            {targetName ?? describePlaceName(localizer, place)}
+          </Text>
+          <Text variant="bodyStrong">{timeText}</Text>
         </View>
         {targetName !== null && (
           <IconButton
@@ -100,6 +102,7 @@ export function ChartPanel({
           />
         )}
       </View>
+      <Text variant="caption">{describeSubject()}</Text>
       {target && targetName !== null && motion.isFollowing && !hiddenTargetId && (
         <GuidanceLine
           key={target.targetId}
@@ -134,10 +137,7 @@ export function ChartPanel({
         {motion.isFollowing && <CorrectionChip controller={controller} />}
       </View>
       <View style={styles.row}>
-        <Text variant="bodyStrong" maxScale={1.3} aria-hidden style={styles.time}>
-          {timeText}
-        </Text>
-        <View style={styles.fill}>
+        <View style={styles.slider}>
           <Slider
             label={t('skyChart.timeLabel')}
             valueText={timeText}
@@ -156,7 +156,7 @@ export function ChartPanel({
   );
 }
 
-const useStyles = createStyles(({ colors, fontScale }) => ({
+const useStyles = createStyles(({ colors, isLargeText }) => ({
   panel: {
     flexGrow: 0,
     borderRadius: RADIUS.panel,
@@ -166,10 +166,16 @@ const useStyles = createStyles(({ colors, fontScale }) => ({
   },
   content: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  fill: { flex: 1 },
-  clear: { marginRight: -SPACING.sm },
+  heading: {
+    flex: 1,
+    flexDirection: isLargeText ? 'column' : 'row',
+    alignItems: isLargeText ? 'stretch' : 'center',
+    columnGap: SPACING.sm,
+  },
+  name: isLargeText ? {} : { flex: 1 },
+  clear: { marginRight: -SPACING.md, marginVertical: -SPACING.sm },
+  // Aligns the track, and not the thumb, with the text.
+  slider: { flex: 1, marginLeft: -SPACING.sm },
   note: { marginTop: SPACING.xs },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-  // A fixed width keeps the slider still under the finger while the digits change.
-  time: { minWidth: 72 * Math.min(fontScale, 1.3) },
 }));

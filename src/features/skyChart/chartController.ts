@@ -20,6 +20,7 @@ import {
   ZOOM,
 } from '@/domain/skyChart/projection';
 import { computeRotationDegrees } from '@/domain/skyChart/quaternion';
+import { isAboveHorizon } from '@/domain/skyChart/targetList';
 
 interface ChartState {
   frame: ChartFrame;
@@ -38,7 +39,7 @@ export interface ChartController {
   setContent(content: ChartContent): void;
   /** Relative to true north. Null returns the view to dragging, from where it is. */
   setSensorOrientation(orientation: Orientation | null): void;
-  /** Without sensors, keeps the target in the centre until the next drag. */
+  /** Without sensors, keeps the target, or the sky above it while it is down, in the centre until the next drag. */
   trackTarget(options: { isAnimated: boolean }): void;
   /** Moves the view by a distance in points. While the chart follows the phone, corrects the heading instead. */
   dragBy(changeX: number, changeY: number): void;
@@ -104,8 +105,10 @@ export function createChartController(initialPosition: HorizontalPosition): Char
 
   function centerTrackedTarget(): void {
     if (!isTracking || !content?.target) return;
-    const { altitudeDegrees, azimuthDegrees } = convertVectorToHorizontal(content.target);
-    manualPosition = { altitudeDegrees: Math.max(0, altitudeDegrees), azimuthDegrees };
+    const position = convertVectorToHorizontal(content.target);
+    manualPosition = isAboveHorizon(position)
+      ? position
+      : { ...position, altitudeDegrees: initialPosition.altitudeDegrees };
   }
 
   function setCorrection(degrees: number): void {

@@ -45,7 +45,8 @@ export const skyChart = {
     search: 'Search the sky',
     categoryLabel: 'Kind of object',
     category: {
-      highlights: 'Top picks',
+      // The Moon, the Milky Way's core, planets and meteor showers. Keep all four short: they share one row.
+      highlights: 'Best',
       stars: 'Stars',
       constellations: 'Constellations',
       sights: 'Binoculars',
