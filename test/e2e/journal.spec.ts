@@ -193,7 +193,7 @@ test('a long journal scrolls past its first page and keeps its position behind t
   app,
   page,
 }) => {
-  await app.open({ path: '/journal' });
+  await app.open({ path: '/settings/backup' });
   await seedEntries(
     app,
     Array.from({ length: 130 }, (_, index) => ({
@@ -201,6 +201,7 @@ test('a long journal scrolls past its first page and keeps its position behind t
       notes: `Note ${index}.`,
     })),
   );
+  await app.restart('/journal');
   await app.getByText('Note 0.').hover();
 
   await expect(async () => {

@@ -1,13 +1,13 @@
 import type { Database } from '../database';
 import { discardFiles, type FilePath, type FileStore } from '../fileStore';
-import { getPhotoPath } from '../journal/photoPaths';
-import { readDrafts, readEntries, readPhotoNames } from '../journal/records';
-import { readSavedPlaces } from '../user/savedPlaces';
-import { readSettings } from '../user/settings';
 import { ARCHIVE_PHOTO_PREFIX, DATA_FILE_NAME, serializeBackupData } from './format';
 import { checkFreeSpace, checkLimit, MAX_ARCHIVE_BYTES, MAX_DATA_BYTES, MAX_FILE_COUNT } from './limits';
 import { createProgressTracker, type TransferOptions } from './progress';
 import { createZipWriter } from './zipStreams';
+import { getPhotoPath } from '../journal/photoPaths';
+import { readDrafts, readEntries, readPhotoNames } from '../journal/records';
+import { readSavedPlaces } from '../user/savedPlaces';
+import { readSettings } from '../user/settings';
 
 /** Holds the last export until the next export or start: the receiving app may read it after sharing returns. */
 export const EXPORT_DIRECTORY: FilePath = 'cache/export';

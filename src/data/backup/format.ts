@@ -10,10 +10,10 @@ import {
   MIN_JOURNAL_DATE,
 } from '@/domain/journal/entry';
 
+import { BackupError } from './errors';
 import { PHOTO_NAME_PATTERN } from '../journal/photoPaths';
 import type { SavedPlaceRecord } from '../user/savedPlaces';
 import { settingsSchema } from '../user/settings';
-import { BackupError } from './errors';
 
 export const DATA_FILE_NAME = 'duskline-backup.json';
 export const ARCHIVE_PHOTO_PREFIX = 'photos/';

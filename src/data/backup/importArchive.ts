@@ -1,13 +1,13 @@
 import type { Database } from '../database';
 import { discardFiles, type FilePath, type FileSource, type FileStore } from '../fileStore';
-import { getPhotoPath, PHOTO_DIRECTORY } from '../journal/photoPaths';
-import { readPhotoNames } from '../journal/records';
 import type { BackupData } from './format';
 import { checkFreeSpace } from './limits';
 import { mergeRecords, type MergeSummary } from './mergeRecords';
 import { checkNotCancelled, createProgressTracker, type TransferOptions } from './progress';
 import { readArchive, sumPhotoBytes } from './readArchive';
 import { extractEntry } from './zipStreams';
+import { getPhotoPath, PHOTO_DIRECTORY } from '../journal/photoPaths';
+import { readPhotoNames } from '../journal/records';
 
 /** Holds the picked archive and its extracted photos. The caller empties it after each import. */
 export const IMPORT_DIRECTORY: FilePath = 'cache/import';

@@ -2,6 +2,7 @@ import { mergeJournals } from '@/domain/journal/merge';
 
 import { readDrafts, readEntries, writeDraft, writeEntry } from '../journal/records';
 import type { SqlDatabase } from '../sql';
+import type { BackupData } from './format';
 import { readSavedPlaces, writeSavedPlace } from '../user/savedPlaces';
 import {
   DEFAULT_SETTINGS,
@@ -10,7 +11,6 @@ import {
   type Settings,
   writeSettings,
 } from '../user/settings';
-import type { BackupData } from './format';
 
 export interface MergeSummary {
   addedEntryCount: number;

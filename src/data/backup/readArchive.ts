@@ -1,10 +1,10 @@
 import type { FileSource } from '../fileStore';
-import { MAX_PHOTO_BYTES } from '../journal/photoPaths';
 import { BackupError } from './errors';
 import { ARCHIVE_PHOTO_PREFIX, type BackupData, DATA_FILE_NAME, parseBackupData } from './format';
 import { checkLimit, MAX_ARCHIVE_BYTES, MAX_DATA_BYTES } from './limits';
 import { readZipDirectory, type ZipEntry } from './zipDirectory';
 import { extractEntry } from './zipStreams';
+import { MAX_PHOTO_BYTES } from '../journal/photoPaths';
 
 /** An absolute path, a drive letter or a `..` segment. */
 const ESCAPING_PATH_PATTERN = /^\/|^[a-z]:|(^|\/)\.\.(\/|$)/i;

@@ -15,6 +15,11 @@ export function parseDraftRow(row: Row<JournalDraft>): JournalDraft {
   return { ...row, photoNames: JSON.parse(row.photoNames) as string[] };
 }
 
+/** `text` in the form in which the words of a query are looked for. */
+export function toSearchText(text: string): string {
+  return splitWords(text).join(' ');
+}
+
 const getIdFilter = (id?: string): [string, SqlValue[]] =>
   id === undefined ? ['', []] : ['WHERE id = ?', [id]];
 
@@ -63,7 +68,7 @@ function listDraftValues(draft: JournalDraft): SqlValue[] {
 }
 
 export async function writeEntry(transaction: SqlDatabase, entry: JournalEntry): Promise<void> {
-  const searchText = splitWords(`${entry.nightDate} ${entry.placeName ?? ''} ${entry.notes}`).join(' ');
+  const searchText = toSearchText(`${entry.nightDate} ${entry.placeName ?? ''} ${entry.notes}`);
   await transaction.runAsync(
     `INSERT OR REPLACE INTO journal_entries (${DRAFT_COLUMN_NAMES}, created_at, revision_ids, search_text)
      VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,

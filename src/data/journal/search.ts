@@ -2,7 +2,7 @@ import type { JournalDraft } from '@/domain/journal/entry';
 
 import { splitWords } from '../catalog/searchText';
 import type { SqlDatabase } from '../sql';
-import { parseDraftRow, type Row, SUMMARY_COLUMNS } from './records';
+import { parseDraftRow, type Row, SUMMARY_COLUMNS, toSearchText } from './records';
 
 export const PAGE_SIZE = 100;
 const EXCERPT_LENGTH = 200;
@@ -26,8 +26,10 @@ export async function searchEntries(
   { query, places, offset }: EntrySearch,
 ): Promise<EntrySummary[]> {
   const words = splitWords(query).slice(0, MAX_WORD_COUNT);
+  const placeTexts =
+    words.length === 0 ? [] : places.map(({ id, name }) => ({ id, text: toSearchText(name) }));
   const listPlaceIds = (word: string): string[] =>
-    places.filter(({ name }) => splitWords(name).join(' ').includes(word)).map(({ id }) => id);
+    placeTexts.filter(({ text }) => text.includes(word)).map(({ id }) => id);
   const conditions = words.map(
     () => 'AND (instr(search_text, ?) OR place_id IN (SELECT value FROM json_each(?)))',
   );

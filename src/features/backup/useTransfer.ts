@@ -5,6 +5,8 @@ import type { TransferOptions } from '@/data/backup/progress';
 import { isDiskFull } from '@/data/fileStore';
 import { useServices } from '@/state/RuntimeContext';
 
+const WAKE_LOCK_TAG = 'backup';
+
 export type TransferProblem = Exclude<BackupProblem, 'cancelled'> | 'failed';
 
 export type TransferState<Summary> =
@@ -22,10 +24,19 @@ export interface Transfer<Summary> {
 
 /** The state of one export or import. Leaving the screen cancels it. */
 export function useTransfer<Summary>(): Transfer<Summary> {
-  const { files } = useServices();
+  const { files, display } = useServices();
   const [state, setState] = useState<TransferState<Summary>>({ status: 'idle' });
   const controllerRef = useRef<AbortController>(null);
   useEffect(() => () => controllerRef.current?.abort(), []);
+
+  // A locked phone suspends the app, which would stall a long transfer. The transfer works without the lock.
+  const isRunning = state.status === 'running';
+  useEffect(() => {
+    if (!isRunning) return undefined;
+    const acquisition = display.acquireWakeLock(WAKE_LOCK_TAG);
+    acquisition.catch(() => undefined);
+    return () => void acquisition.then(() => display.releaseWakeLock(WAKE_LOCK_TAG)).catch(() => undefined);
+  }, [isRunning, display]);
 
   async function describeError(error: unknown): Promise<TransferState<Summary>> {
     if (!(error instanceof BackupError))

@@ -1,10 +1,9 @@
-import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { Keyboard, type ScrollView, StyleSheet, type TextInput, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { Notice } from '@/components/Notice';
 import { BackBar } from '@/components/screen/BackBar';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenTitle } from '@/components/screen/ScreenTitle';
@@ -16,6 +15,7 @@ import { MIN_TOUCH_SIZE, SCREEN_PADDING, SPACING } from '@/theme/metrics';
 
 import { NightFields } from './NightFields';
 import { PhotoGrid } from './PhotoGrid';
+import { ProblemNotice } from './ProblemNotice';
 import { useEditorExit } from './useEditorExit';
 
 export function EntryEditor({ source }: { source: EditorSource }): ReactElement {
@@ -26,6 +26,17 @@ export function EntryEditor({ source }: { source: EditorSource }): ReactElement 
   const { isBusy, failure, finish, leavePrompt } = useEditorExit(session);
   const [confirmation, setConfirmation] = useState<'deleteEntry' | 'discardDraft' | null>(null);
   const [hasTriedToSave, setHasTriedToSave] = useState(false);
+  const scrollRef = useRef<ScrollView>(null);
+  const notesRef = useRef<TextInput>(null);
+  const [notesOffset, setNotesOffset] = useState(0);
+
+  // On a small phone the keyboard would otherwise cover the notes and their counter.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      if (notesRef.current?.isFocused()) scrollRef.current?.scrollTo({ y: notesOffset });
+    });
+    return () => subscription.remove();
+  }, [notesOffset]);
 
   const problem = findEntryProblem(content);
   const lengths = {
@@ -57,31 +68,34 @@ export function EntryEditor({ source }: { source: EditorSource }): ReactElement 
         <Button label={t('common.save')} disabled={isLocked} style={styles.save} onPress={saveEntry} />
       </BackBar>
       {storageText && (
-        <View role="alert" style={styles.storageNotice}>
-          <Notice icon="alert-circle-outline" isWarning message={storageText} />
+        <View style={styles.storageNotice}>
+          <ProblemNotice message={storageText} />
         </View>
       )}
     </>
   );
 
   return (
-    <Screen header={header}>
+    <Screen header={header} scrollRef={scrollRef}>
       <ScreenTitle
         overline={t(draftStatus === 'stored' ? 'journal.draft.kept' : 'journal.privateOverline')}
         title={t(source.entry ? 'journal.editor.editTitle' : 'journal.editor.newTitle')}
       />
       <NightFields content={content} onChange={session.update} />
-      <TextField
-        label={t('journal.editor.notes')}
-        placeholder={t('journal.editor.notesPlaceholder')}
-        multiline
-        textAlignVertical="top"
-        value={content.notes}
-        onChangeText={(notes) => session.update({ notes })}
-        hint={t('journal.editor.noteLength', lengths)}
-        error={problem === 'notesTooLong' || hasTriedToSave ? problemText : null}
-        style={styles.notes}
-      />
+      <View onLayout={({ nativeEvent }) => setNotesOffset(nativeEvent.layout.y)}>
+        <TextField
+          ref={notesRef}
+          label={t('journal.editor.notes')}
+          placeholder={t('journal.editor.notesPlaceholder')}
+          multiline
+          textAlignVertical="top"
+          value={content.notes}
+          onChangeText={(notes) => session.update({ notes })}
+          hint={t('journal.editor.noteLength', lengths)}
+          error={problem === 'notesTooLong' || hasTriedToSave ? problemText : null}
+          style={styles.notes}
+        />
+      </View>
       <PhotoGrid session={session} />
       {draftStatus !== 'none' && (
         <Button

@@ -64,7 +64,7 @@ export function Thumbnail({ file }: { file: PhotoFile }): ReactElement {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  blendGroup: { isolation: 'isolate', backgroundColor: PHOTO_BACKDROP },
+  blendGroup: { isolation: 'isolate', pointerEvents: 'none', backgroundColor: PHOTO_BACKDROP },
   tint: { backgroundColor: PHOTO_TINT, mixBlendMode: 'multiply' },
   thumbnail: {
     width: '100%',

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -17,6 +16,7 @@ import { SPACING } from '@/theme/metrics';
 
 import { Thumbnail, usePhotoFile } from './Photo';
 import { PhotoViewer } from './PhotoViewer';
+import { ProblemNotice } from './ProblemNotice';
 
 function PhotoTile({ name, label, onPress }: { name: string; label: string; onPress(): void }): ReactElement {
   const { t } = useTranslation();
@@ -62,16 +62,12 @@ export function PhotoGrid({ session }: { session: EditorSession }): ReactElement
         </View>
       )}
       {photoProblem && (
-        <View role="alert">
-          <Notice
-            icon="alert-circle-outline"
-            isWarning
-            message={t(`journal.photos.problem.${photoProblem}`, {
-              max: MAX_PHOTO_COUNT,
-              maxMegabytes: MAX_PHOTO_BYTES / MEGABYTE,
-            })}
-          />
-        </View>
+        <ProblemNotice
+          message={t(`journal.photos.problem.${photoProblem}`, {
+            max: MAX_PHOTO_COUNT,
+            maxMegabytes: MAX_PHOTO_BYTES / MEGABYTE,
+          })}
+        />
       )}
       {photoNames.length < MAX_PHOTO_COUNT && (
         <Button

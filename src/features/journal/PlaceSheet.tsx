@@ -6,6 +6,7 @@ import { PLACE_ICONS, PlaceSearchResults } from '@/components/PlaceSearchResults
 import { Sheet } from '@/components/Sheet';
 import { SearchField } from '@/components/TextField';
 import { splitWords } from '@/data/catalog/searchText';
+import { toSearchText } from '@/data/journal/records';
 import type { Place } from '@/domain/place';
 import { describePlaceKind, describePlaceName } from '@/i18n/placeText';
 import { useLocalizer } from '@/state/RuntimeContext';
@@ -32,7 +33,7 @@ export function PlaceSheet({ onSelect, onClose }: PlaceSheetProps): ReactElement
   const isSearching = query.trim() !== '';
   const suggestions = ownPlaces
     .filter((place) =>
-      words.every((word) => splitWords(describePlaceName(localizer, place)).join(' ').includes(word)),
+      words.every((word) => toSearchText(describePlaceName(localizer, place)).includes(word)),
     )
     .slice(0, MAX_SUGGESTION_COUNT);
 

@@ -1,7 +1,7 @@
 export const backup = {
   title: 'Backup',
   intro:
-    'Duskline has no account, so a backup is the only way to move your journal to a new phone or get it back after a loss.',
+    'Duskline has no account, so we keep no copy of your journal. A backup moves it to a new phone, or brings it back after a loss.',
   megabytes: '{{value}} MB',
   keepOpen: 'Keep this screen open until it finishes.',
   export: {

@@ -1,7 +1,7 @@
 export const journal = {
   title: 'Journal',
   privateOverline: 'Only on this phone',
-  // Above the title, after the number of entries is known.
+  // Above the title. `formattedCount` is the count with digit grouping.
   countOverline_one: '{{formattedCount}} entry',
   countOverline_other: '{{formattedCount}} entries',
   // A small button beside the title.
@@ -9,7 +9,7 @@ export const journal = {
   addEntry: 'Add an entry',
   empty: {
     title: 'Remember your nights',
-    message: 'Keep notes and photos of what you saw. They never leave your phone.',
+    message: 'Keep notes and photos of what you saw.\nThey never leave your phone.',
     importBackup: 'Import a backup',
   },
   search: {
@@ -87,7 +87,7 @@ export const journal = {
     position: 'Photo {{position}} of {{total}}',
     previous: 'Previous photo',
     next: 'Next photo',
-    // Fits in a small square, in place of a photo whose file is gone.
+    // Below a small square that stands for a photo whose file is gone.
     missing: 'Photo missing',
     missingMessage:
       'This photo’s file is no longer on this phone. Your notes are safe. Importing a backup that has the photo brings it back.',
