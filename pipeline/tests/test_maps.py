@@ -98,3 +98,11 @@ def test_the_smaller_of_two_close_towns_is_named_at_a_higher_zoom():
     labels = select_labels([create_town("small", 13, 1_000), create_town("large", 10, 9_000)])
 
     assert [(town_id, zoom) for town_id, _, _, zoom in labels] == [("large", 4), ("small", 6)]
+
+
+def test_a_small_town_never_displaces_a_larger_one():
+    towns = [create_town("large", 10, 900), create_town("mid", 13, 90), create_town("small", 15, 9)]
+
+    zooms = {town_id: zoom for town_id, _, _, zoom in select_labels(towns)}
+
+    assert zooms == {"large": 4, "mid": 6, "small": 7}

@@ -19,6 +19,17 @@ export default [
   { name: 'browse-search', path: '/browse', prepare: (app) => search(app, 'new', 'New York') },
   { name: 'browse-search-empty', path: '/browse', prepare: (app) => search(app, 'qqq', 'Nothing found') },
   { name: 'browse-parks', path, prepare: waitForRows },
+  {
+    name: 'browse-out-of-order',
+    path,
+    controls: { isOnline: false },
+    async prepare(app) {
+      await app.getByTestId('park-row').first().waitFor();
+      await app.getByText('United States').click();
+      await app.setControls({ isOnline: true });
+      await app.getByText(/Sort again/).waitFor();
+    },
+  },
   { name: 'browse-parks-southern', path: '/browse/AU', prepare: waitForRows },
   {
     name: 'browse-nearest-certified',

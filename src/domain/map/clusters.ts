@@ -61,3 +61,13 @@ export function createPlaceIndex(places: readonly Place[]): PlaceIndex {
     },
   };
 }
+
+/** Takes one place out of its cluster. A place that remains alone returns to its own position. */
+export function removePlace(clusters: readonly PlaceCluster[], placeId: string): PlaceCluster[] {
+  return clusters.flatMap((cluster) => {
+    const places = cluster.places.filter((place) => place.id !== placeId);
+    const [first] = places;
+    if (!first) return [];
+    return { id: first.id, point: places.length === 1 ? projectToWorld(first) : cluster.point, places };
+  });
+}

@@ -18,6 +18,8 @@ interface BrowseListProps<Item> extends Pick<
   /** Scrolls with the rows, above them. */
   children: ReactNode;
   footer?: ReactElement | null;
+  /** Called when the user touches, scrolls or focuses the list. */
+  onInteraction?(): void;
 }
 
 /** A new order starts at the top, instead of following the row that was first. */
@@ -29,6 +31,7 @@ export function BrowseList<Item>({
   renderRow,
   children,
   footer,
+  onInteraction,
   ...props
 }: BrowseListProps<Item>): ReactElement {
   const { isNightVision } = useTheme();
@@ -41,19 +44,31 @@ export function BrowseList<Item>({
     ),
     [items.length, renderRow],
   );
+
+  function handleTouch(): boolean {
+    onInteraction?.();
+    return false;
+  }
+
   return (
-    <FlashList
-      data={items}
-      renderItem={renderItem}
-      ListHeaderComponent={<View style={styles.header}>{children}</View>}
-      ListFooterComponent={footer}
-      maintainVisibleContentPosition={KEEP_OFFSET}
-      keyboardShouldPersistTaps="handled"
-      showsVerticalScrollIndicator={!isNightVision}
-      contentContainerStyle={{ paddingHorizontal: SCREEN_PADDING, paddingBottom: bottomInset }}
-      {...props}
-    />
+    <View style={styles.list} onStartShouldSetResponderCapture={handleTouch} onFocus={onInteraction}>
+      <FlashList
+        onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && onInteraction?.()}
+        data={items}
+        renderItem={renderItem}
+        ListHeaderComponent={<View style={styles.header}>{children}</View>}
+        ListFooterComponent={footer}
+        maintainVisibleContentPosition={KEEP_OFFSET}
+        keyboardShouldPersistTaps="handled"
+        showsVerticalScrollIndicator={!isNightVision}
+        contentContainerStyle={{ paddingHorizontal: SCREEN_PADDING, paddingBottom: bottomInset }}
+        {...props}
+      />
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: SPACING.md, paddingBottom: SPACING.sm } });
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  header: { gap: SPACING.md, paddingBottom: SPACING.sm },
+});

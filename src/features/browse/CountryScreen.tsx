@@ -41,7 +41,7 @@ function CountryParks({ countryCode }: { countryCode: string }): ReactElement {
   const [query, setQuery] = useState('');
   const [sort, setSort] = useState<ParkSort>('tonight');
   const [isCertifiedOnly, setIsCertifiedOnly] = useState(false);
-  const { parks: allParks, sortAgain } = useParkList(countryCode, sort);
+  const { parks: allParks, sorting } = useParkList(countryCode, sort);
   const parks = useMemo(
     () => allParks?.filter((park) => !isCertifiedOnly || park.darkSkyCategory !== null),
     [allParks, isCertifiedOnly],
@@ -66,8 +66,13 @@ function CountryParks({ countryCode }: { countryCode: string }): ReactElement {
   const renderRow = useCallback((park: Place) => <ParkRow park={park} origin={rowOrigin} />, [rowOrigin]);
 
   function handleSortAgain(): void {
-    sortAgain();
+    sorting.restart();
     listRef.current?.scrollToTop();
+  }
+
+  function handleSortChange(nextSort: ParkSort): void {
+    setSort(nextSort);
+    sorting.restart();
   }
 
   const footer = (
@@ -83,6 +88,7 @@ function CountryParks({ countryCode }: { countryCode: string }): ReactElement {
     <ScreenFrame header={<BackBar label={t('browse.countries')} />}>
       <BrowseList
         ref={listRef}
+        onInteraction={sorting.freeze}
         items={rows}
         keyExtractor={getParkId}
         renderRow={renderRow}
@@ -103,7 +109,7 @@ function CountryParks({ countryCode }: { countryCode: string }): ReactElement {
           <ParkFilters
             sort={sort}
             isCertifiedOnly={isCertifiedOnly}
-            onChangeSort={setSort}
+            onChangeSort={handleSortChange}
             onChangeCertifiedOnly={setIsCertifiedOnly}
           />
         )}
@@ -112,7 +118,12 @@ function CountryParks({ countryCode }: { countryCode: string }): ReactElement {
           <EmptyParkList reason={emptyReason} onAction={emptyActions[emptyReason]} />
         )}
       </BrowseList>
-      <ListStatus parksInView={rowsInView.items} sort={sort} onSortAgain={handleSortAgain} />
+      <ListStatus
+        parksInView={rowsInView.items}
+        sort={sort}
+        sorting={sorting}
+        onSortAgain={handleSortAgain}
+      />
     </ScreenFrame>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,15 +13,17 @@ import { RADIUS, SCREEN_PADDING, SPACING } from '@/theme/metrics';
 import { createStyles } from '@/theme/theme';
 
 import { isSorted, type ParkSort } from './parkOrder';
+import type { Sorting } from './useParkList';
 
 interface ListStatusProps {
   parksInView: readonly Place[];
   sort: ParkSort;
+  sorting: Sorting;
   onSortAgain(): void;
 }
 
 /** Loads the forecasts of the rows in view. What it has to say floats over the list, so that no row moves. */
-export function ListStatus({ parksInView, sort, onSortAgain }: ListStatusProps): ReactElement {
+export function ListStatus({ parksInView, sort, sorting, onSortAgain }: ListStatusProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const bottomInset = useBottomInset();
@@ -29,10 +31,17 @@ export function ListStatus({ parksInView, sort, onSortAgain }: ListStatusProps):
   const nowMs = useNowMs();
   const refreshForecasts = useForecastLoader(parksInView);
   const lastPark = parksInView.at(-1);
-  const isOutOfOrder = sort !== 'nearest' && !isSorted(parksInView, sort, { scorer, nowMs, origin: null });
+  const isOutOfOrder =
+    !sorting.isPending && sort !== 'nearest' && !isSorted(parksInView, sort, { scorer, nowMs, origin: null });
+  const { isAutomatic, sortAutomatically } = sorting;
+
+  useEffect(() => {
+    if (isOutOfOrder && isAutomatic) sortAutomatically();
+  }, [isOutOfOrder, isAutomatic, sortAutomatically]);
+
   return (
     <View style={[styles.overlay, { bottom: bottomInset - SPACING.sm }]}>
-      {isOutOfOrder && (
+      {isOutOfOrder && !isAutomatic && (
         <Chip
           icon="swap-vertical"
           label={t('browse.sortAgain')}

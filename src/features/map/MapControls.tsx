@@ -14,6 +14,8 @@ import { GlowLegend } from './GlowLegend';
 
 interface MapControlsProps {
   zoom: number;
+  /** False while a card needs the space. */
+  hasZoomButtons: boolean;
   isLocating: boolean;
   onZoom(zoomChange: number): void;
   onLocate(): void;
@@ -23,7 +25,7 @@ interface MapControlsProps {
 
 /** The legend at the left, and the list, zoom and locate buttons at the right. */
 export function MapControls(props: MapControlsProps): ReactElement {
-  const { zoom, isLocating, onZoom, onLocate, onOpenList, onOpenLegend } = props;
+  const { zoom, hasZoomButtons, isLocating, onZoom, onLocate, onOpenList, onOpenLegend } = props;
   const styles = useStyles();
   const { t } = useTranslation();
   return (
@@ -35,21 +37,23 @@ export function MapControls(props: MapControlsProps): ReactElement {
         </View>
       </Touchable>
       <View style={styles.buttons}>
-        <View style={styles.surface}>
-          <IconButton
-            icon="add"
-            label={t('map.zoomIn')}
-            disabled={zoom >= MAX_ZOOM}
-            onPress={() => onZoom(1)}
-          />
-          <Divider />
-          <IconButton
-            icon="remove"
-            label={t('map.zoomOut')}
-            disabled={zoom <= MIN_ZOOM}
-            onPress={() => onZoom(-1)}
-          />
-        </View>
+        {hasZoomButtons && (
+          <View style={styles.surface}>
+            <IconButton
+              icon="add"
+              label={t('map.zoomIn')}
+              disabled={zoom >= MAX_ZOOM}
+              onPress={() => onZoom(1)}
+            />
+            <Divider />
+            <IconButton
+              icon="remove"
+              label={t('map.zoomOut')}
+              disabled={zoom <= MIN_ZOOM}
+              onPress={() => onZoom(-1)}
+            />
+          </View>
+        )}
         <View style={styles.surface}>
           <IconButton icon="list-outline" label={t('map.list.open')} onPress={onOpenList} />
           <Divider />

@@ -1,24 +1,29 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Link } from '@/components/Link';
 import { useSetting } from '@/state/RuntimeContext';
-import { MIN_TOUCH_SIZE } from '@/theme/metrics';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/metrics';
+import { createStyles } from '@/theme/theme';
 
 /** The bottom strip. Its left end stays free for Google's logo, and the legend sheet has the full credit. */
 export function MapCredit(): ReactElement {
+  const styles = useStyles();
   const { t } = useTranslation();
   const feeds = useSetting('feeds');
   return (
     <View style={styles.strip}>
       {(feeds.forecast || feeds.smoke) && (
-        <Link
-          variant="micro"
-          tone="textMuted"
-          label={t('score.credit.weather')}
-          url="https://open-meteo.com/"
-        />
+        <View style={styles.credit}>
+          <View style={styles.backing} />
+          <Link
+            variant="micro"
+            tone="textMuted"
+            label={t('score.credit.weather')}
+            url="https://open-meteo.com/"
+          />
+        </View>
       )}
     </View>
   );
@@ -26,7 +31,7 @@ export function MapCredit(): ReactElement {
 
 const GOOGLE_LOGO_WIDTH = 72;
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors, isLargeText }) => ({
   strip: {
     minHeight: MIN_TOUCH_SIZE,
     paddingLeft: GOOGLE_LOGO_WIDTH,
@@ -34,4 +39,12 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     pointerEvents: 'box-none',
   },
-});
+  credit: { flexShrink: 1, paddingHorizontal: SPACING.sm },
+  backing: {
+    position: 'absolute',
+    inset: 0,
+    marginVertical: isLargeText ? 0 : SPACING.sm + 2,
+    borderRadius: RADIUS.button,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,17 +1,15 @@
-import { type ReactElement, useMemo, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useMemo, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getTonightDate } from '@/domain/astronomy/tonight';
-import { type Camera, constrainCamera, MAX_ZOOM, MIN_ZOOM, type Size } from '@/domain/map/camera';
-import { projectToWorld } from '@/domain/map/mercator';
+import { MAX_ZOOM, type Size } from '@/domain/map/camera';
 import type { Coordinates, Place } from '@/domain/place';
 import { addNights } from '@/domain/time/nightDate';
+import { describePlaceName } from '@/i18n/placeText';
 import { describeNightHeading } from '@/i18n/scoreText';
-import type { MapHandle } from '@/services/map';
 import { useLocalizer, useNowMs, useServices } from '@/state/RuntimeContext';
 import { useOrigin } from '@/state/usePlaces';
-import { useReducedMotion } from '@/state/useReducedMotion';
 import { useScorer } from '@/state/useScores';
 import { MAX_CONTENT_WIDTH, SCREEN_PADDING, SPACING } from '@/theme/metrics';
 
@@ -25,38 +23,29 @@ import { NightStepper } from './NightStepper';
 import { PlaceListSheet } from './PlaceListSheet';
 import { SelectionCard } from './SelectionCard';
 import { useDevicePosition } from './useDevicePosition';
+import { useMapCamera } from './useMapCamera';
 import { useMarkers } from './useMarkers';
 import { useSelection } from './useSelection';
 import { useTileStatus } from './useTileStatus';
 import { useVisiblePlaces } from './useVisiblePlaces';
 
 const GREENWICH = { lat: 51.48, lon: 0, timeZone: 'Europe/London' };
-const WORLD_CAMERA: Camera = { x: 0.4, y: 0.45, zoom: MIN_ZOOM };
-/** About 700 km across a phone at mid latitudes. */
-const REGION_ZOOM = 6;
 const CLUSTER_ZOOM_CHANGE = 2;
-const CAMERA_ANIMATION_MS = 350;
-
-const getRegionCamera = (center: Coordinates, zoom = REGION_ZOOM): Camera => ({
-  ...projectToWorld(center),
-  zoom,
-});
 
 /** The map with its markers, and the controls and card over it. */
 export function ScoreMap({ size }: { size: Size }): ReactElement {
   const insets = useSafeAreaInsets();
   const localizer = useLocalizer();
+  const { t } = localizer;
   const { haptics } = useServices();
   const origin = useOrigin();
   const scorer = useScorer();
   const nowMs = useNowMs();
-  const isMotionReduced = useReducedMotion();
+
   const tileLoader = useTileStatus();
   const device = useDevicePosition();
-  const mapRef = useRef<MapHandle>(null);
-  const [camera, setCamera] = useState(() =>
-    constrainCamera(origin ? getRegionCamera(origin) : WORLD_CAMERA, size),
-  );
+
+  const { mapRef, camera, setCamera, zoomBy, showCoordinates, revealAboveCard } = useMapCamera(origin, size);
   const [nightIndex, setNightIndex] = useState(0);
   const [openSheet, setOpenSheet] = useState<'list' | 'legend' | null>(null);
   const [selection, select] = useSelection();
@@ -64,19 +53,9 @@ export function ScoreMap({ size }: { size: Size }): ReactElement {
   const { clusters, places, isWideView, refreshForecasts } = useVisiblePlaces(camera, size, selectedPlace);
   const scorePlace = useMemo(() => createPlaceScorer(scorer, nowMs, nightIndex), [scorer, nowMs, nightIndex]);
 
-  const tonightDate = getTonightDate(
-    selectedPlace ?? (isWideView ? origin : places[0]) ?? origin ?? GREENWICH,
-    nowMs,
-  );
+  const forecastPlace = selectedPlace ?? (isWideView ? undefined : places[0]);
+  const tonightDate = getTonightDate(forecastPlace ?? origin ?? GREENWICH, nowMs);
   const nightHeading = describeNightHeading(localizer, addNights(tonightDate, nightIndex), tonightDate);
-
-  function moveCamera(target: Camera): void {
-    mapRef.current?.moveCamera(constrainCamera(target, size), isMotionReduced ? 0 : CAMERA_ANIMATION_MS);
-  }
-
-  function showCoordinates(coordinates: Coordinates): void {
-    moveCamera(getRegionCamera(coordinates, Math.max(camera.zoom, REGION_ZOOM)));
-  }
 
   function showPlace(place: Place): void {
     setOpenSheet(null);
@@ -85,13 +64,15 @@ export function ScoreMap({ size }: { size: Size }): ReactElement {
   }
 
   function handleClusterPress({ point, places: members, best }: ScoredCluster): void {
-    if (members.length === 1 || camera.zoom >= MAX_ZOOM) return select({ place: best.place });
-    moveCamera({ ...point, zoom: camera.zoom + CLUSTER_ZOOM_CHANGE });
+    if (members.length > 1 && camera.zoom < MAX_ZOOM) return zoomBy(CLUSTER_ZOOM_CHANGE, point);
+    select({ place: best.place });
+    revealAboveCard(best.place);
   }
 
   function handleLongPress(coordinates: Coordinates): void {
     haptics.playStep();
     select({ coordinates });
+    revealAboveCard(coordinates);
   }
 
   function handlePress(): void {
@@ -103,7 +84,9 @@ export function ScoreMap({ size }: { size: Size }): ReactElement {
     clusters,
     scorePlace,
     selectedPlace,
-    devicePosition: device.position,
+    position: device.position
+      ? { ...device.position, label: t('map.myLocation') }
+      : origin && { ...origin, label: t('map.origin', { place: describePlaceName(localizer, origin) }) },
     onPressCluster: handleClusterPress,
     onPressPosition: showCoordinates,
   });
@@ -118,25 +101,28 @@ export function ScoreMap({ size }: { size: Size }): ReactElement {
             tileLoader={tileLoader}
             isWideView={isWideView}
             locationProblem={device.problem}
-            forecastPlace={selectedPlace ?? (isWideView ? undefined : places[0])}
+            forecastPlace={forecastPlace}
             onRetryForecasts={refreshForecasts}
           />
         </View>
-        <View style={styles.group}>
+        <View style={[styles.group, styles.bottom]}>
           <MapControls
             zoom={camera.zoom}
+            hasZoomButtons={!selection}
             isLocating={device.isLocating}
-            onZoom={(zoomChange) => moveCamera({ ...camera, zoom: camera.zoom + zoomChange })}
+            onZoom={zoomBy}
             onLocate={() => device.locate(showCoordinates)}
             onOpenList={() => setOpenSheet('list')}
             onOpenLegend={() => setOpenSheet('legend')}
           />
           {selection && (
-            <SelectionCard
-              {...selection}
-              score={scorePlace(selection.place).score}
-              onClose={() => select(null)}
-            />
+            <ScrollView style={styles.card} bounces={false} showsVerticalScrollIndicator={false}>
+              <SelectionCard
+                {...selection}
+                score={scorePlace(selection.place).score}
+                onClose={() => select(null)}
+              />
+            </ScrollView>
           )}
         </View>
         <MapCredit />
@@ -175,6 +161,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_PADDING,
     pointerEvents: 'box-none',
   },
-  top: { flex: 1 },
+  top: { flexGrow: 1 },
+  bottom: { flexShrink: 1 },
+  card: { flexGrow: 0 },
   group: { gap: SPACING.sm, pointerEvents: 'box-none' },
 });

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import type { PlaceCluster } from '@/domain/map/clusters';
+import { type PlaceCluster, removePlace } from '@/domain/map/clusters';
 import { projectToWorld } from '@/domain/map/mercator';
 import type { Coordinates, Place } from '@/domain/place';
 import { joinSpoken } from '@/i18n/joinText';
@@ -17,7 +17,8 @@ interface MarkerOptions {
   clusters: readonly PlaceCluster[];
   scorePlace: PlaceScorer;
   selectedPlace: Place | null;
-  devicePosition: Coordinates | null;
+  /** The device's position or the Tonight origin. */
+  position: (Coordinates & { label: string }) | null;
   onPressCluster(cluster: ScoredCluster): void;
   onPressPosition(position: Coordinates): void;
 }
@@ -27,11 +28,15 @@ const SELECTED_Z_INDEX = 101;
 
 /** One marker for each cluster, with the selected place always on a marker of its own. */
 export function useMarkers(options: MarkerOptions): MapMarker[] {
-  const { clusters, scorePlace, selectedPlace, devicePosition, onPressCluster, onPressPosition } = options;
+  const { clusters, scorePlace, selectedPlace, position, onPressCluster, onPressPosition } = options;
   const localizer = useLocalizer();
   const { t } = localizer;
   const { isNightVision } = useTheme();
-  const scoredClusters = useMemo(() => scoreClusters(clusters, scorePlace), [clusters, scorePlace]);
+  const selectedId = selectedPlace?.id;
+  const scoredClusters = useMemo(
+    () => scoreClusters(selectedId ? removePlace(clusters, selectedId) : clusters, scorePlace),
+    [clusters, selectedId, scorePlace],
+  );
 
   function createMarker(cluster: ScoredCluster, isSelected: boolean): MapMarker {
     const { id, point, places, best } = cluster;
@@ -50,23 +55,21 @@ export function useMarkers(options: MarkerOptions): MapMarker[] {
     };
   }
 
-  const markers = scoredClusters
-    .filter(({ id, places }) => places.length > 1 || id !== selectedPlace?.id)
-    .map((cluster) => createMarker(cluster, false));
+  const markers = scoredClusters.map((cluster) => createMarker(cluster, false));
   if (selectedPlace) {
     const point = projectToWorld(selectedPlace);
     const best = scorePlace(selectedPlace);
     markers.push(createMarker({ id: selectedPlace.id, point, places: [selectedPlace], best }, true));
   }
-  if (devicePosition) {
+  if (position) {
     markers.push({
-      id: 'devicePosition',
-      point: projectToWorld(devicePosition),
-      label: t('map.myLocation'),
+      id: 'position',
+      point: projectToWorld(position),
+      label: position.label,
       zIndex: 0,
       content: <PositionMarker />,
       appearanceKey: String(isNightVision),
-      onPress: () => onPressPosition(devicePosition),
+      onPress: () => onPressPosition(position),
     });
   }
   return markers;

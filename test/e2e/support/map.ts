@@ -8,7 +8,9 @@ export function getMarker(app: AppDriver, label: RegExp): Locator {
 
 /** Waits until the markers are drawn and no forecast is pending. */
 export async function waitForMarkers(app: AppDriver): Promise<void> {
-  await app.getByTestId('map-marker').first().waitFor();
+  await getMarker(app, /out of 100/)
+    .first()
+    .waitFor();
   await waitForForecasts(app);
 }
 

@@ -6,7 +6,7 @@ import { type Camera, convertWorldToScreen, getWorldSize, type Size, wrapNear } 
 import type { WorldPoint } from '@/domain/map/mercator';
 import { getTileBounds, type Tile } from '@/domain/map/tiles';
 
-export interface Viewport {
+interface Viewport {
   liveCamera: SharedValue<Camera>;
   size: Size;
 }
@@ -16,7 +16,7 @@ export const TILE_SIZE = 512;
 
 export const ViewportContext = createContext<Viewport | null>(null);
 
-function useViewport(): Viewport {
+export function useViewport(): Viewport {
   const viewport = useContext(ViewportContext);
   if (!viewport) throw new Error('useViewport was called outside ViewportContext');
   return viewport;

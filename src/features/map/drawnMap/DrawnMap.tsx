@@ -2,13 +2,12 @@ import { type ReactElement, useImperativeHandle, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { Touchable } from '@/components/Touchable';
 import { constrainCamera, type Size, wrapNear } from '@/domain/map/camera';
 import type { MapViewProps } from '@/services/map';
 import { useMapColors } from '@/theme/mapColors';
-import { MIN_TOUCH_SIZE } from '@/theme/metrics';
 
-import { AnchoredPoint, ViewportContext } from './Anchored';
+import { ViewportContext } from './Anchored';
+import { MarkerButton } from './MarkerButton';
 import { TileLayers } from './TileLayers';
 import { TownLabels } from './TownLabels';
 import { useLiveCamera } from './useLiveCamera';
@@ -41,23 +40,13 @@ export function DrawnMap({
         <View testID="drawn-map" collapsable={false} style={[styles.map, { backgroundColor: colors.water }]}>
           <View style={styles.layers} aria-hidden>
             <TileLayers camera={tileCamera} size={size} />
-            <TownLabels camera={tileCamera} size={size} />
+            <TownLabels camera={tileCamera} size={size} markers={markers} />
           </View>
           <GestureDetector gesture={pressGesture}>
             <View collapsable={false} style={StyleSheet.absoluteFill} />
           </GestureDetector>
-          {markers.map(({ id, point, label, zIndex, content, onPress }) => (
-            <AnchoredPoint
-              key={id}
-              point={point}
-              width={MIN_TOUCH_SIZE}
-              height={MIN_TOUCH_SIZE}
-              zIndex={zIndex}
-            >
-              <Touchable testID="map-marker" aria-label={label} onPress={onPress}>
-                {content}
-              </Touchable>
-            </AnchoredPoint>
+          {markers.map((marker) => (
+            <MarkerButton key={marker.id} marker={marker} />
           ))}
         </View>
       </GestureDetector>

@@ -5,6 +5,7 @@ export const map = {
   zoomOut: 'Zoom out',
   locate: 'Show my location',
   myLocation: 'Your location',
+  origin: 'Starting point: {{place}}',
   locationDenied: 'Location is off for Duskline.',
   locationUnavailable: 'Your position couldn’t be found. Check that location is switched on.',
   // Spoken for a marker that stands for several places. {{score}} is like "93 out of 100, Excellent".
