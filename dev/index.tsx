@@ -12,6 +12,7 @@ import { refreshInBackground } from '@/state/outputSync';
 
 import { createBrowserServices } from './browserServices';
 import { DevPanel } from './DevPanel';
+import { preserveCoveredScreenLayout } from './standIns/coveredScreens';
 import { applyDevControls } from './standIns/overrides';
 import { applyInitialSettings, exposeTestHandle } from './testHandle';
 
@@ -39,6 +40,7 @@ function DevApp(): ReactElement {
 }
 
 services.widgets.registerRedrawHandler(() => refreshInBackground(services));
+if (Platform.OS === 'web') preserveCoveredScreenLayout();
 exposeTestHandle(services);
 registerRootComponent(() => (
   <Suspense>
