@@ -16,6 +16,7 @@ const config: KnipConfig = {
       project: ['*.{js,ts}', '{plugins,scripts,src,test}/**/*.{js,ts,tsx}'],
       ignoreIssues: { '**/*.generated.ts': ['exports', 'types'] },
     },
+    'targets/syntax-check': {},
     dev: {
       entry: ['**/*.test.{ts,tsx}'],
     },

@@ -26,7 +26,6 @@ export async function buildSnapshot(input: SnapshotInput, pause: () => Promise<v
   const { nowMs, home, savedPlaces, nightVision, scorer, localizer } = input;
   const { t } = localizer;
   const nightVisionSteps = listNightVisionSteps(nightVision, home, nowMs);
-  await pause();
   const ageNotices = listAgeNotices(localizer);
 
   function scorePlace(place: Place): PlaceScores<Place> {
@@ -41,8 +40,12 @@ export async function buildSnapshot(input: SnapshotInput, pause: () => Promise<v
   }
 
   async function buildOutlook(places: readonly Place[], device: 'watch' | 'widget'): Promise<Outlook> {
+    // Each stage starts a slice of its own, so that the end of one and the start of the next do not add up.
+    await pause();
+    const placeScores = await mapInSlices(places, scorePlace, pause);
+    await pause();
     const nights = await mapInSlices(
-      iterateBestNights(await mapInSlices(places, scorePlace, pause)),
+      iterateBestNights(placeScores),
       (best) => ({
         description: describeOutlookNight(localizer, scorer, best),
         rolloverMs: getRolloverMs(best.score.night),
