@@ -34,10 +34,14 @@ function formatUtcOffset(offsetMs: number): string {
   return `UTC${offsetMs < 0 ? '−' : '+'}${hours}${minutes === 0 ? '' : `:${minutes}`}`;
 }
 
-/** Names the place's UTC offset, or both offsets when the clocks change during `night`. */
-export function describeTimeZone({ t }: Localizer, night: Night, timeZone: string): string {
+/** "UTC−7", or both offsets when the clocks change during `night`. */
+export function formatNightOffset(night: Night, timeZone: string): string {
   const offsetsMs = [night.span.startMs, night.span.endMs].map((timeMs) => getUtcOffsetMs(timeZone, timeMs));
-  return t('night.times.zone', { offset: [...new Set(offsetsMs)].map(formatUtcOffset).join(' → ') });
+  return [...new Set(offsetsMs)].map(formatUtcOffset).join(' → ');
+}
+
+export function describeTimeZone({ t }: Localizer, night: Night, timeZone: string): string {
+  return t('night.times.zone', { offset: formatNightOffset(night, timeZone) });
 }
 
 function explainMoon({ t, formatPercent }: Localizer, { moonIllumination, moonUpFraction }: Night): string {

@@ -168,6 +168,21 @@ test('"I’m going" saves the place with the selected night, and the trip can be
   expect(await listSavedPlaces(page)).toMatchObject([{ placeId: 'us-deva', trip: null }]);
 });
 
+test('choosing the Weather tab scrolls the whole forecast into view', async ({ app, page }) => {
+  await openPlace(app);
+
+  await page.getByRole('tab', { name: 'Weather' }).click();
+
+  await expect(app.getByText(/^Low of/)).toBeInViewport();
+  await expect(page.getByRole('tablist')).toBeInViewport({ ratio: 1 });
+});
+
+test('a certified dark-sky place names its category', async ({ app }) => {
+  await openPlace(app, { path: '/place/nz-aoraki-mackenzie' });
+
+  await expect(app.getByText('Dark Sky Reserve · New Zealand')).toBeVisible();
+});
+
 test('removing a place with reminders asks first', async ({ app, page }) => {
   await openPlace(app);
   await app.savePlace('us-deva', { remindersOn: true });

@@ -57,7 +57,7 @@ describe('the weather table', () => {
       '6a',
       '7a',
     ]);
-    expect(screen.getByText(/UTC−7 → UTC−6/)).toBeOnTheScreen();
+    expect(screen.getByText('Times in UTC−7 → UTC−6')).toBeOnTheScreen();
   });
 
   test('labels the 13:00 UTC sample 18:45 in Asia/Kathmandu', async () => {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
+import { type ScrollView, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { ForecastNotice } from '@/components/score/ForecastNotice';
@@ -20,6 +20,7 @@ import type { RootScreenProps, RootStackParams } from '@/navigation/routes';
 import { describeGlowBasis, describeUsualCloudBasis } from '@/state/dataBasis';
 import { useAlerts, useDetailedForecastLoader, useParkInfo } from '@/state/feeds/useFeeds';
 import { useLocalizer } from '@/state/RuntimeContext';
+import { useReducedMotion } from '@/state/useReducedMotion';
 import { useNightScore, useUpcomingScores } from '@/state/useScores';
 import { useSelectedNight } from '@/state/useSelectedNight';
 import { SPACING } from '@/theme/metrics';
@@ -46,6 +47,15 @@ function PlaceContent({ place, params }: { place: Place; params: RootStackParams
   const scores = useUpcomingScores(place, OUTLOOK_NIGHT_COUNT);
   const outlook = useMemo(() => summarizeOutlook(scores), [scores]);
 
+  // Choosing Sky, Park or Weather scrolls the tab bar to the top, to make room for that tab's content.
+  const scrollRef = useRef<ScrollView>(null);
+  const overviewHeight = useRef(0);
+  const isMotionReduced = useReducedMotion();
+  useEffect(() => {
+    if (tab !== 'nights')
+      scrollRef.current?.scrollTo({ y: overviewHeight.current, animated: !isMotionReduced });
+  }, [tab, isMotionReduced]);
+
   const isUsPark = place.usParkCode !== null;
   const refreshForecast = useDetailedForecastLoader(place);
   const alerts = useAlerts(place.usParkCode);
@@ -54,6 +64,7 @@ function PlaceContent({ place, params }: { place: Place; params: RootStackParams
 
   return (
     <Screen
+      scrollRef={scrollRef}
       header={
         <BackBar>
           <NightVisionButton />
@@ -63,26 +74,31 @@ function PlaceContent({ place, params }: { place: Place; params: RootStackParams
       }
       onRefresh={() => Promise.all([refreshForecast(), alerts.refresh(), parkInfo.refresh()])}
     >
-      <PlaceHeader
-        place={place}
-        score={score}
-        outlook={outlook}
-        tonightDate={tonightDate}
-        onSelectNight={selectNight}
-      />
-      <ClosureBanner alerts={isUsPark ? alerts : null} />
-      <ForecastNotice place={place} onRetry={refreshForecast} />
-      <View style={styles.buttons}>
-        <TripButton place={place} nightDate={nightDate} style={styles.button} />
-        <Button
-          variant="secondary"
-          icon="telescope-outline"
-          label={t('place.fieldMode')}
-          style={styles.button}
-          onPress={() => navigation.navigate('Field', { placeId: place.id })}
+      <View
+        style={styles.overview}
+        onLayout={({ nativeEvent }) => (overviewHeight.current = nativeEvent.layout.height)}
+      >
+        <PlaceHeader
+          place={place}
+          score={score}
+          outlook={outlook}
+          tonightDate={tonightDate}
+          onSelectNight={selectNight}
         />
-      </View>
-      <TripNotice place={place} nightDate={nightDate} onShowNight={selectNight} />
+        <ClosureBanner alerts={isUsPark ? alerts : null} />
+        <ForecastNotice place={place} onRetry={refreshForecast} />
+        <View style={styles.buttons}>
+          <TripButton place={place} nightDate={nightDate} style={styles.button} />
+          <Button
+            variant="secondary"
+            icon="telescope-outline"
+            label={t('place.fieldMode')}
+            style={styles.button}
+            onPress={() => navigation.navigate('Field', { placeId: place.id })}
+          />
+        </View>
+        <TripNotice place={place} nightDate={nightDate} onShowNight={selectNight} />
+      </View>{' '}
       <SegmentedControl<Tab>
         purpose="tabs"
         label={t('place.tabs.label')}
@@ -140,6 +156,7 @@ export function PlaceScreen({ route: { params } }: RootScreenProps<'Place'>): Re
 }
 
 const useStyles = createStyles(({ fontScale }) => ({
+  overview: { gap: SPACING.md },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   button: { flexGrow: 1, flexShrink: 1, flexBasis: 136 * fontScale, paddingHorizontal: SPACING.sm },
   stepper: { marginVertical: -SPACING.sm },

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
 import { Icon } from '@/components/Icon';
@@ -12,13 +12,13 @@ import type { Outlook } from '@/domain/planning/outlook';
 import type { NightScore } from '@/domain/scoring/types';
 import type { NightDate } from '@/domain/time/types';
 import { joinFacts } from '@/i18n/joinText';
+import { formatNightOffset } from '@/i18n/nightText';
 import { describePlaceKind, describePlaceName } from '@/i18n/placeText';
 import { describeBestHours, describeLimit, describeNightHeading, describeScore } from '@/i18n/scoreText';
-import { useLocalizer } from '@/state/RuntimeContext';
+import { useEnvironment, useLocalizer } from '@/state/RuntimeContext';
 import { useCountryNames } from '@/state/useCountries';
 import { useScorer } from '@/state/useScores';
 import { SPACING } from '@/theme/metrics';
-import { createStyles } from '@/theme/theme';
 
 interface PlaceHeaderProps {
   place: Place;
@@ -32,7 +32,6 @@ const RING_SIZE = 76;
 
 /** The cap line, or for a night that nothing limits its best hours. */
 function Verdict({ place, score }: Pick<PlaceHeaderProps, 'place' | 'score'>): ReactElement {
-  const styles = useStyles();
   const localizer = useLocalizer();
   const bestHours = useScorer().getBestHours(place, score.nightDate);
   // The block keeps its greatest height until the forecast changes, so the calendar stays under the finger.
@@ -56,7 +55,6 @@ function BestNightChips({
   tonightDate,
   onSelectNight,
 }: Omit<PlaceHeaderProps, 'place'>): ReactElement {
-  const styles = useStyles();
   const { t, formatDate } = useLocalizer();
 
   function renderChip({ nightDate, total }: NightScore, name: 'bestNight' | 'bestMoonNight'): ReactElement {
@@ -72,26 +70,31 @@ function BestNightChips({
   }
 
   return (
-    <View style={styles.chips}>
+    <>
+      {' '}
       {renderChip(outlook.best, 'bestNight')}
       {outlook.bestMoon && renderChip(outlook.bestMoon, 'bestMoonNight')}
-    </View>
+    </>
   );
 }
 
 /** The place's name with the selected night's score, and the best of the next 30 nights. */
 export function PlaceHeader({ place, ...props }: PlaceHeaderProps): ReactElement {
   const { score, tonightDate } = props;
-  const styles = useStyles();
   const localizer = useLocalizer();
   const { t } = localizer;
   const forecastFetchedAtMs = useScorer().getForecast(place)?.fetchedAtMs;
+  const deviceTimeZone = useEnvironment((state) => state.preferences.timeZone);
+  const kind =
+    place.kind === 'darkSite' && place.darkSkyCategory
+      ? t(`place.darkSky.${place.darkSkyCategory}`)
+      : describePlaceKind(localizer, place);
   const countryName = useCountryNames()(place.countryCode);
   const region = place.countryCode === 'US' ? (place.adminArea ?? countryName) : countryName;
   return (
     <View style={styles.header}>
       <ScreenTitle
-        overline={joinFacts(describePlaceKind(localizer, place), region)}
+        overline={joinFacts(kind, region)}
         title={describePlaceName(localizer, place)}
         subtitle={describeNightHeading(localizer, score.nightDate, tonightDate)}
         accessory={
@@ -104,23 +107,22 @@ export function PlaceHeader({ place, ...props }: PlaceHeaderProps): ReactElement
         }
       />
       <Verdict key={forecastFetchedAtMs} place={place} score={score} />
-      {place.darkSkyCategory && (
-        <View style={styles.fact}>
-          <Icon name="ribbon-outline" size={16} tone="accent" />
-          <Text variant="caption" tone="textMuted" style={styles.factText}>
-            {t(`place.darkSky.${place.darkSkyCategory}`)}
+      <View style={styles.chips}>
+        <BestNightChips {...props} />
+        {place.timeZone !== deviceTimeZone && (
+          <Text variant="caption" tone="textMuted">
+            {t('place.timesIn', { offset: formatNightOffset(score.night, place.timeZone) })}
           </Text>
-        </View>
-      )}
-      <BestNightChips {...props} />
+        )}
+      </View>
     </View>
   );
 }
 
-const useStyles = createStyles(() => ({
-  header: { gap: SPACING.xs, marginBottom: -SPACING.sm },
+const styles = StyleSheet.create({
+  header: { gap: 2, marginBottom: -SPACING.sm },
   rating: { marginTop: -SPACING.sm, width: RING_SIZE },
   fact: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   factText: { flex: 1 },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-}));
+  chips: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+});

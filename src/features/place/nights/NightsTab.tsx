@@ -55,6 +55,13 @@ export function NightsTab({ tonightDate, onSelect, ...props }: NightsTabProps): 
           subtitle={t('place.year.teaser')}
           onPress={() => navigation.navigate('YearPlan', { placeId: place.id })}
         />
+        {place.darkSkyCategory && (
+          <ListRow
+            icon="ribbon-outline"
+            title={t(`place.darkSky.${place.darkSkyCategory}`)}
+            subtitle={t('place.certified')}
+          />
+        )}
       </RowPanel>
     </>
   );

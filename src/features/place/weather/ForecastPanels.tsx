@@ -90,11 +90,10 @@ export function HourlyPanel({ place, hours }: { place: Place; hours: readonly We
       <Text variant="micro" tone="textMuted" style={styles.footnote}>
         {t('place.weather.units')}
       </Text>
-      {status.state === 'fresh' && (
-        <Text variant="micro" tone="textMuted">
-          {describeForecastStatus(localizer, status)}
-        </Text>
-      )}
+
+      <Text variant="micro" tone="textMuted">
+        {describeForecastStatus(localizer, status)}
+      </Text>
     </Panel>
   );
 }

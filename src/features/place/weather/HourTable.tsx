@@ -66,6 +66,7 @@ export function HourTable({ label, timesMs, timeZone, rows }: HourTableProps): R
           variant="micro"
           tone="textMuted"
           testID="hour-label"
+          style={!isWholeHour && styles.timeLabel}
           maxScale={MAX_TEXT_SCALE}
           numberOfLines={1}
           isCentered
@@ -135,6 +136,7 @@ const useStyles = createStyles(({ colors, fontScale }) => {
     label: { height: cellHeight, justifyContent: 'center' },
     columns: { flexGrow: 1, gap: CELL_GAP },
     column: { flexGrow: 1, minWidth: 25 * scale, gap: CELL_GAP },
+    timeLabel: { paddingHorizontal: SPACING.xs },
     cell: { height: cellHeight, justifyContent: 'center' },
     hint: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: SPACING.xs },
     shade: { ...StyleSheet.absoluteFill, borderRadius: 6, backgroundColor: colors.cloud },

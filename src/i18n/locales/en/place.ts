@@ -12,14 +12,17 @@ export const place = {
     confirm: 'Remove',
   },
   fieldMode: 'Field mode',
+  certified: 'Certified for its night sky',
+  // {{offset}} is a time zone such as "UTC−7".
+  timesIn: 'Times in {{offset}}',
   darkSky: {
-    park: 'Certified Dark Sky Park',
-    reserve: 'Certified Dark Sky Reserve',
-    sanctuary: 'Certified Dark Sky Sanctuary',
-    community: 'Certified Dark Sky Community',
-    urban: 'Certified Urban Night Sky Place',
-    preserve: 'Certified Dark-Sky Preserve',
-    starlight: 'Certified Starlight site',
+    park: 'Dark Sky Park',
+    reserve: 'Dark Sky Reserve',
+    sanctuary: 'Dark Sky Sanctuary',
+    community: 'Dark Sky Community',
+    urban: 'Urban Night Sky Place',
+    preserve: 'Dark-Sky Preserve',
+    starlight: 'Starlight site',
   },
   bestNight: 'Best night: {{date}} · {{total}}',
   bestNightTonight: 'Best night: tonight · {{total}}',
@@ -60,9 +63,9 @@ export const place = {
     // Marks the best of the next 30 nights.
     best: 'Best night',
     summary_one:
-      'Highest {{best}} ({{bestDate}}), lowest {{worst}} ({{worstDate}}). {{count}} night scores 60 or more.',
+      'Highest {{best}} ({{bestDate}}), lowest {{worst}} ({{worstDate}}).\n{{count}} night scores 60 or more.',
     summary_other:
-      'Highest {{best}} ({{bestDate}}), lowest {{worst}} ({{worstDate}}). {{count}} nights score 60 or more.',
+      'Highest {{best}} ({{bestDate}}), lowest {{worst}} ({{worstDate}}).\n{{count}} nights score 60 or more.',
     play: 'Play the 30 scores as sound',
     stop: 'Stop the sound',
     soundGuide: 'A higher note is a darker night. A tick starts each week, and a trill marks the best night.',
