@@ -5,7 +5,17 @@ import { createDeviceNetwork } from '@/services/network';
 import type { Services } from '@/services/services';
 import { deviceSystem } from '@/services/system';
 
+import { createBrowserAudio } from './standIns/audio';
 import { createBrowserDatabases } from './standIns/databases';
+import { createBrowserDisplay } from './standIns/display';
+import { createBrowserFiles } from './standIns/files';
+import { createBrowserMap } from './standIns/map';
+import { createBrowserMotion } from './standIns/motion';
+import { createBrowserNotifications } from './standIns/notifications';
+import { createBrowserPhotos } from './standIns/photos';
+import { createBrowserSpeech } from './standIns/speech';
+import { createBrowserWatch } from './standIns/watch';
+import { createBrowserWidgets } from './standIns/widgets';
 
 /** The real services where a browser has them, and stand-ins for the rest. */
 export function createBrowserServices(): Omit<Services, 'dataApi'> {
@@ -15,6 +25,17 @@ export function createBrowserServices(): Omit<Services, 'dataApi'> {
     haptics: deviceHaptics,
     location: deviceLocation,
     network: createDeviceNetwork(),
-    system: deviceSystem,
+    audio: createBrowserAudio(),
+    map: createBrowserMap(),
+    motion: createBrowserMotion(),
+    speech: createBrowserSpeech(),
+    display: createBrowserDisplay(),
+    notifications: createBrowserNotifications(),
+    photos: createBrowserPhotos(),
+    files: createBrowserFiles(),
+    widgets: createBrowserWidgets(),
+    watch: createBrowserWatch(),
+    // A browser cannot detect a screen reader, and react-native-web always reports one.
+    system: { ...deviceSystem, isScreenReaderEnabled: async () => false },
   };
 }

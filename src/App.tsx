@@ -16,6 +16,7 @@ import { createLocalizer } from '@/i18n/localizer';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import type { Services } from '@/services/services';
 import { startForegroundSync } from '@/state/foregroundSync';
+import { startOutputSync } from '@/state/outputSync';
 import { loadRuntime, type Runtime } from '@/state/runtime';
 import { RuntimeProvider } from '@/state/RuntimeProvider';
 import { FONTS } from '@/theme/fonts';
@@ -29,6 +30,7 @@ interface AppProps {
 
 function RunningApp({ runtime, children }: { runtime: Runtime; children: ReactNode }): ReactElement {
   useEffect(() => startForegroundSync(runtime), [runtime]);
+  useEffect(() => startOutputSync(runtime), [runtime]);
   useEffect(hideSplashScreen, []);
   return (
     <RuntimeProvider runtime={runtime}>

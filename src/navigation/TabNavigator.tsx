@@ -7,9 +7,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { JournalScreen } from '@/features/journal/JournalScreen';
+import { MapScreen } from '@/features/map/MapScreen';
+import { SavedScreen } from '@/features/saved/SavedScreen';
 import { TonightScreen } from '@/features/tonight/TonightScreen';
 import { useTheme } from '@/theme/theme';
 
+import { BrowseNavigator } from './BrowseNavigator';
 import type { TabParams } from './routes';
 
 const Tabs = createBottomTabNavigator<TabParams>();
@@ -71,6 +75,10 @@ export function TabNavigator(): ReactElement {
       }}
     >
       <Tabs.Screen name="Tonight" component={TonightScreen} />
+      <Tabs.Screen name="Browse" component={BrowseNavigator} />
+      <Tabs.Screen name="Map" component={MapScreen} />
+      <Tabs.Screen name="Saved" component={SavedScreen} />
+      <Tabs.Screen name="Journal" component={JournalScreen} />
     </Tabs.Navigator>
   );
 }

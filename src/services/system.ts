@@ -18,6 +18,7 @@ export interface SystemPreferences {
 export interface SystemService {
   getPreferences(): SystemPreferences;
   createId(): string;
+  isScreenReaderEnabled(): Promise<boolean>;
   /** Speaks `message` when a screen reader is on. */
   announce(message: string): void;
   openUrl(url: string): Promise<void>;
@@ -41,6 +42,7 @@ export const deviceSystem: SystemService = {
     };
   },
   createId: randomUUID,
+  isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
   announce: (message) => AccessibilityInfo.announceForAccessibility(message),
   openUrl: async (url) => void (await Linking.openURL(url)),
   openSettings: () => Linking.openSettings(),

@@ -6,6 +6,16 @@ import { createDataApi } from '@/data/api/dataApi';
 import type { Services } from '@/services/services';
 import type { SystemPreferences } from '@/services/system';
 
+import { createFakeAudio } from './fakes/audio';
+import { createFakeDisplay } from './fakes/display';
+import { createFakeFiles } from './fakes/files';
+import { createFakeMap } from './fakes/map';
+import { createFakeMotion } from './fakes/motion';
+import { createFakeNotifications } from './fakes/notifications';
+import { createFakePhotos } from './fakes/photos';
+import { createFakeSpeech } from './fakes/speech';
+import { createFakeWatch } from './fakes/watch';
+import { createFakeWidgets } from './fakes/widgets';
 import { openSqlJsDatabase } from './sqlJsDatabase';
 import type { SampleWeather } from '../../dev/controls';
 import { createSampleResponse } from '../../dev/sampleResponses';
@@ -63,9 +73,20 @@ export function createTestServices(world: TestWorld): Services {
       getPosition: jest.fn(async () => ({ lat: 36.17, lon: -115.14 })),
     },
     network: { subscribe: () => () => undefined },
+    audio: createFakeAudio(),
+    map: createFakeMap(),
+    motion: createFakeMotion(),
+    speech: createFakeSpeech(),
+    display: createFakeDisplay(),
+    notifications: createFakeNotifications(),
+    photos: createFakePhotos(),
+    files: createFakeFiles(),
+    widgets: createFakeWidgets(),
+    watch: createFakeWatch(),
     system: {
       getPreferences: () => US_PREFERENCES,
       createId: () => `id-${(idCount += 1)}`,
+      isScreenReaderEnabled: jest.fn(async () => false),
       announce: jest.fn(),
       openUrl: jest.fn(async () => undefined),
       openSettings: jest.fn(async () => undefined),

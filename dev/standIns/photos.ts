@@ -1,0 +1,1 @@
+export { createDevicePhotos as createBrowserPhotos } from '@/services/photos';
