@@ -84,3 +84,26 @@ test('a sideways drag corrects the compass until it is reset', async ({ app, pag
   await page.getByRole('button', { name: /Compass corrected by/ }).click();
   await expect(app.getByText('Facing E', { exact: true })).toBeVisible();
 });
+
+test('spreading two fingers zooms in', async ({ app, page }) => {
+  await app.open({ path: DEATH_VALLEY_CHART, now: BEFORE_DAWN });
+  const label = app.getByTestId('label:star:85927');
+  await expect(label).toHaveCSS('opacity', '1');
+  const session = await page.context().newCDPSession(page);
+
+  for (let spread = 20; spread <= 160; spread += 20) {
+    const touchPoints = [-spread, spread].map((offset, id) => ({ id, x: 195, y: 330 + offset }));
+    await session.send('Input.dispatchTouchEvent', {
+      type: spread === 20 ? 'touchStart' : 'touchMove',
+      touchPoints,
+    });
+  }
+
+  await expect(label).toHaveCSS('opacity', '0');
+});
+
+test('isNightVision turns the chart red while the setting is off', async ({ app }) => {
+  await app.open({ path: `${DEATH_VALLEY_CHART}?isNightVision=true`, settings: { nightVision: 'off' } });
+
+  await expect(app.getByText('Where to look')).toHaveCSS('color', 'rgb(255, 90, 31)');
+});
