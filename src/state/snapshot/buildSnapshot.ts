@@ -6,6 +6,7 @@ import { listNightVisionSteps, type NightVisionState } from '@/domain/snapshot/n
 import { type Outlook, type Snapshot, SNAPSHOT_VERSION } from '@/domain/snapshot/schema';
 import { buildTimeline } from '@/domain/snapshot/timeline';
 import { listNightDates } from '@/domain/time/nightDate';
+import type { NightDate } from '@/domain/time/types';
 import type { Localizer } from '@/i18n/localizer';
 
 import type { Scorer } from '../scorer';
@@ -25,12 +26,17 @@ export interface SnapshotInput {
 export async function buildSnapshot(input: SnapshotInput, pause: () => Promise<void>): Promise<Snapshot> {
   const { nowMs, home, savedPlaces, nightVision, scorer, localizer } = input;
   const { t } = localizer;
+  const listUpcomingDates = (place: Place): NightDate[] =>
+    listNightDates(getTonightDate(place, nowMs), UPCOMING_NIGHT_COUNT);
+
+  // The first place fills the shared ephemeris table, which takes about a frame, so it is scored night by night.
+  if (home)
+    await mapInSlices(listUpcomingDates(home), (nightDate) => scorer.getScore(home, nightDate), pause);
   const nightVisionSteps = listNightVisionSteps(nightVision, home, nowMs);
   const ageNotices = listAgeNotices(localizer);
 
   function scorePlace(place: Place): PlaceScores<Place> {
-    const nightDates = listNightDates(getTonightDate(place, nowMs), UPCOMING_NIGHT_COUNT);
-    return { place, scores: nightDates.map((nightDate) => scorer.getScore(place, nightDate)) };
+    return { place, scores: listUpcomingDates(place).map((nightDate) => scorer.getScore(place, nightDate)) };
   }
 
   function listStaleNotices(place: Place): typeof ageNotices {
