@@ -2,6 +2,8 @@ import { deviceClock } from '@/services/clock';
 import { deviceHaptics } from '@/services/haptics';
 import { deviceLocation } from '@/services/location';
 import { createDeviceNetwork } from '@/services/network';
+import { createDeviceSpeech } from '@/services/speech';
+import { createDevicePhotos } from '@/services/photos';
 import type { Services } from '@/services/services';
 import { deviceSystem } from '@/services/system';
 
@@ -12,8 +14,6 @@ import { createBrowserFiles } from './standIns/files';
 import { createBrowserMap } from './standIns/map';
 import { createBrowserMotion } from './standIns/motion';
 import { createBrowserNotifications } from './standIns/notifications';
-import { createBrowserPhotos } from './standIns/photos';
-import { createBrowserSpeech } from './standIns/speech';
 import { createBrowserWatch } from './standIns/watch';
 import { createBrowserWidgets } from './standIns/widgets';
 
@@ -28,10 +28,10 @@ export function createBrowserServices(): Omit<Services, 'dataApi'> {
     audio: createBrowserAudio(),
     map: createBrowserMap(),
     motion: createBrowserMotion(),
-    speech: createBrowserSpeech(),
+    speech: createDeviceSpeech(),
     display: createBrowserDisplay(),
     notifications: createBrowserNotifications(),
-    photos: createBrowserPhotos(),
+    photos: createDevicePhotos(),
     files: createBrowserFiles(),
     widgets: createBrowserWidgets(),
     watch: createBrowserWatch(),

@@ -1,1 +1,0 @@
-export { createDevicePhotos as createBrowserPhotos } from '@/services/photos';

@@ -1,1 +1,0 @@
-export { createDeviceSpeech as createBrowserSpeech } from '@/services/speech';
