@@ -11,6 +11,7 @@ const config: KnipConfig = {
         'src/features/headset/domeScript.ts',
         'test/benchmarks/*.ts',
         'test/benchmarks/support/runInChild.ts',
+        'test/scenes/*.ts',
         'test/native/{*.test.ts,jest.config.js}',
       ],
       project: ['*.{js,ts}', '{plugins,scripts,src,test}/**/*.{js,ts,tsx}'],

@@ -2,9 +2,9 @@ import { deviceClock } from '@/services/clock';
 import { deviceHaptics } from '@/services/haptics';
 import { deviceLocation } from '@/services/location';
 import { createDeviceNetwork } from '@/services/network';
-import { createDeviceSpeech } from '@/services/speech';
 import { createDevicePhotos } from '@/services/photos';
 import type { Services } from '@/services/services';
+import { createDeviceSpeech } from '@/services/speech';
 import { deviceSystem } from '@/services/system';
 
 import { createBrowserAudio } from './standIns/audio';

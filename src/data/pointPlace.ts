@@ -1,11 +1,9 @@
 import { parsePointId } from '@/domain/geo/pointId';
 import { getRegionId } from '@/domain/geo/regionId';
 import type { Coordinates, Place, Site } from '@/domain/place';
+import { NATURAL_SKY_MAG } from '@/domain/scoring/skyBrightness';
 
 import type { Catalog } from './catalog/catalog';
-
-/** The grid ends at 60° S and 80° N, where there are no towns, so a natural sky is assumed beyond it. */
-const ASSUMED_GLOW_MAG = 22;
 
 /** Builds a place that is not in the catalog from the grids' values for it. Its forecast cell is 0.1°. */
 export function buildSpotPlace(spot: Coordinates & Pick<Place, 'id' | 'name'>, site: Site): Place {
@@ -20,7 +18,8 @@ export function buildSpotPlace(spot: Coordinates & Pick<Place, 'id' | 'name'>, s
     lon: spot.lon,
     timeZone: site.timeZone,
     regionId: getRegionId(spot, 0.1),
-    glowMag: site.glowMag ?? ASSUMED_GLOW_MAG,
+    // The grid ends at 60° S and 80° N, where there are no towns, so a natural sky is assumed beyond it.
+    glowMag: site.glowMag ?? NATURAL_SKY_MAG,
     isGlowAssumed: site.glowMag === null,
     usualCloudByMonth: site.usualCloudByMonth,
     elevationM: null,

@@ -1,5 +1,4 @@
-/** Zenith brightness without artificial light, in mag/arcsec². */
-export const NATURAL_SKY_MAG = 22;
+import { NATURAL_SKY_MAG } from '@/domain/scoring/skyBrightness';
 
 const STEPS_PER_MAG = 40;
 

@@ -2,8 +2,9 @@ import type { SqlDatabase, SqlValue } from '@/data/sql';
 import { computeDistanceKm, getBoundingBoxes } from '@/domain/geo/distance';
 import { getRegionId } from '@/domain/geo/regionId';
 import type { Coordinates, DarkSkyCategory, Place } from '@/domain/place';
+import { NATURAL_SKY_MAG } from '@/domain/scoring/skyBrightness';
 
-import { convertStepToMag, NATURAL_SKY_MAG } from './glowScale';
+import { convertStepToMag } from './glowScale';
 
 const COORDINATE_SCALE = 10_000;
 const TOWN_SEARCH_RADII_KM = [25, 100, 400, 1600, 6400];

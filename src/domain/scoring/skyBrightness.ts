@@ -1,6 +1,8 @@
 import { applyPartCap, computeGlowPart, MAX_PART } from './parts';
 import type { ScorablePlace } from './types';
 
+/** Zenith brightness without artificial light, in mag/arcsec². */
+export const NATURAL_SKY_MAG = 22;
 /** Land counts as dark from this sky brightness, in mag/arcsec²; larger is darker. */
 export const DARK_LAND_GLOW_MAG = 21.5;
 /** The magnitudes of the Little Dipper's seven stars, brightest first. */

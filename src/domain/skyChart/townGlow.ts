@@ -1,12 +1,12 @@
 import { clamp } from '../clamp';
 import { computeDestination } from '../geo/distance';
 import type { Coordinates } from '../place';
+import { NATURAL_SKY_MAG } from '../scoring/skyBrightness';
 
 export const GLOW_SECTOR_COUNT = 24;
 
 /** Each ring is about 1.5 times as far as the last, so a sample's area grows with the square of its distance. */
 const RING_DISTANCES_KM = [6, 10, 16, 25, 38, 55, 80, 110, 150, 200];
-const NATURAL_SKY_MAG = 22;
 const EXTINCTION_DISTANCE_KM = 150;
 /** The weighted sum of artificial light, in natural skies, that draws at full strength. */
 const SATURATION_LIGHT = 40;
