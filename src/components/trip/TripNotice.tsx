@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Place } from '@/domain/place';
 import type { Trip } from '@/domain/trip';
-import { useTripUpdate } from '@/state/useTripUpdate';
 import { usePlanTrip } from '@/state/usePlanTrip';
 import { useTonightDate } from '@/state/useScores';
+import { useTripUpdate } from '@/state/useTripUpdate';
 import { SPACING } from '@/theme/metrics';
 
 import { Chip } from '../Chip';

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { renderScreen } from '@test/support/renderScreen';
 import { injectWriteFailure } from '@test/support/savedPlaces';
@@ -18,11 +18,13 @@ async function renderAddSpot(params?: object) {
   const runtime = await openTestRuntime();
   runtime.environment.store.setState({ isOnline: false });
   renderScreen(runtime, AddSpotScreen, params);
+  await act(() => new Promise((resolve) => setTimeout(resolve)));
   return { runtime, listSaved: () => runtime.saved.store.getState().savedPlaces };
 }
 
 async function submitName(name: string) {
-  fireEvent.changeText(await screen.findByLabelText('Name'), name);
+  const nameField = await screen.findByLabelText('Name');
+  await act(async () => fireEvent.changeText(nameField, name));
   fireEvent.press(screen.getByRole('button', { name: 'Save place' }));
 }
 

@@ -67,7 +67,7 @@ export function SpotForm({ draft, onChangePlace }: SpotFormProps): ReactElement 
         <Notice icon="bookmark" message={t('saved.addSpot.alreadySaved')} />
       ) : (
         <>
-          <TextField {...nameField.fieldProps} />
+          <TextField {...nameField.fieldProps} selectTextOnFocus />
           {isError && <SaveFailureNotice />}
           <Button
             icon="bookmark-outline"

@@ -32,7 +32,6 @@ export function useNameField(initialName: string, onSubmit: (name: string) => vo
       placeholder: t('saved.name.placeholder'),
       value: text,
       error: shownProblem && t(`saved.name.${shownProblem}`, { max: MAX_PLACE_NAME_LENGTH }),
-      selectTextOnFocus: true,
       enterKeyHint: 'done',
       onChangeText: setText,
       onSubmitEditing: submit,
