@@ -3,6 +3,8 @@ import { useTheme } from './theme';
 
 export interface MapColors {
   water: string;
+  /** Translucent. Over `land` it gives about the colour of `water`. */
+  waterOverlay: string;
   land: string;
   coast: string;
   countryBorder: string;
@@ -15,10 +17,11 @@ export interface MapColors {
 
 const DEFAULT_MAP_COLORS: MapColors = {
   water: '#030814',
+  waterOverlay: '#000209BF',
   land: '#0C1834',
-  coast: '#26365E',
-  countryBorder: '#47598A',
-  stateBorder: '#26365E',
+  coast: '#33456F',
+  countryBorder: '#6676A3',
+  stateBorder: '#33456F',
   road: '#24325A',
   label: '#C2C9D8',
   onMarker: DEFAULT_PALETTE.onPrimaryButton,
@@ -26,6 +29,7 @@ const DEFAULT_MAP_COLORS: MapColors = {
 
 const NIGHT_VISION_MAP_COLORS: MapColors = {
   water: '#000000',
+  waterOverlay: '#000000D9',
   land: '#140500',
   coast: '#521A05',
   countryBorder: '#8A2D0C',

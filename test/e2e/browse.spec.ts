@@ -25,13 +25,16 @@ async function openRows(app: AppDriver): Promise<void> {
   await app.open({ path });
   await app.getByTestId('park-row').first().waitFor();
   await waitForForecasts(app);
+  await expectSortedByTotal(app);
 }
 
 async function scrollDown(app: AppDriver, distance: number): Promise<void> {
   const requestCount = app.apiRequests.length;
   await app.page.mouse.move(200, 400);
   await app.page.mouse.wheel(0, distance);
+  await expect(app.page.getByRole('textbox')).not.toBeInViewport();
   await expect.poll(() => app.apiRequests.length).toBeGreaterThan(requestCount);
+  await waitForForecasts(app);
 }
 
 async function expectSortedByTotal(app: AppDriver): Promise<void> {
@@ -68,9 +71,12 @@ test('the search finds a country, and a town from inside that country', async ({
 });
 
 test('an untouched list sorts itself when the forecasts arrive', async ({ app }) => {
-  await openRows(app);
+  await app.open({ path });
+  await app.getByTestId('park-row').first().waitFor();
+  await waitForForecasts(app);
 
   await expectSortedByTotal(app);
+  expect(app.apiRequests).not.toEqual([]);
 });
 
 test('once the list is touched, a forecast moves no row until the user sorts again', async ({

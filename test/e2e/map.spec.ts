@@ -157,5 +157,5 @@ test('the list’s search moves the map across the date line', async ({ app, pag
 
   await expect(app.getByTestId('map-card')).toContainText('Tongariro');
   await expect.poll(() => getCenterX(getMarker(app, /^Tongariro/))).toBeCloseTo(195, 0);
-  await expect(getMarker(app, /Abel Tasman|Kahurangi|Nelson Lakes/)).toBeVisible();
+  await expect(getMarker(app, /Abel Tasman|Kahurangi|Nelson Lakes/).first()).toBeVisible();
 });

@@ -23,8 +23,8 @@ interface OutlinePaths {
 }
 
 export interface OutlineTile extends Tile {
-  /** The paths of the bundled tile that contains this one. */
-  paths: OutlinePaths;
+  /** The paths of the bundled tile that contains this one; undefined in open water. */
+  paths: OutlinePaths | undefined;
   /** The square of path units that this tile shows. */
   viewBox: { x: number; y: number; side: number };
 }
@@ -55,18 +55,18 @@ export function listGlowTiles(bounds: WorldBounds, zoom: number, theme: GlowThem
   });
 }
 
-/** The tiles in `bounds` that have any land, at the level whose tiles are about 512 points wide at `zoom`. */
+/** The tiles in `bounds`, at the level whose tiles are about 512 points wide at `zoom`. */
 export function listOutlineTiles(bounds: WorldBounds, zoom: number): OutlineTile[] {
   const pathsByKey: Record<string, OutlinePaths> = require('@assets/data/map/outlines.json');
   const level = Math.round(zoom) - 1;
   const sourceLevel = level < OUTLINE_LEVELS.detail ? OUTLINE_LEVELS.overview : OUTLINE_LEVELS.detail;
   const side = OUTLINE_TILE_EXTENT / 2 ** (level - sourceLevel);
-  return listTiles(bounds, level).flatMap((tile) => {
+  return listTiles(bounds, level).map((tile) => {
     const source = getAncestorTile(tile, sourceLevel);
     const paths = pathsByKey[getTileKey(wrapTile(source))];
     const x = tile.column * side - source.column * OUTLINE_TILE_EXTENT;
     const y = tile.row * side - source.row * OUTLINE_TILE_EXTENT;
-    return paths ? { ...tile, paths, viewBox: { x, y, side } } : [];
+    return { ...tile, paths, viewBox: { x, y, side } };
   });
 }
 

@@ -4,6 +4,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ForecastNotice } from '@/components/score/ForecastNotice';
 import { WeatherCredit } from '@/components/score/WeatherCredit';
 import { BackBar } from '@/components/screen/BackBar';
 import { ScreenFrame } from '@/components/screen/Screen';
@@ -12,10 +13,12 @@ import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import type { Place } from '@/domain/place';
 import type { BrowseStackParams } from '@/navigation/routes';
-import { useLocalizer } from '@/state/RuntimeContext';
+import { useForecastLoader } from '@/state/feeds/useFeeds';
+import { useEnvironment, useLocalizer, useSetting } from '@/state/RuntimeContext';
 import { useCountries } from '@/state/useCountries';
 import { useOrigin } from '@/state/usePlaces';
 import { SPACING } from '@/theme/metrics';
+import { useTheme } from '@/theme/theme';
 
 import { BrowseList } from './BrowseList';
 import { BrowseSearch } from './BrowseSearch';
@@ -31,6 +34,13 @@ const SKELETON_HEIGHTS = [68, 68, 68, 68, 68];
 const NO_PARKS: Place[] = [];
 
 const getParkId = (park: Place): string => park.id;
+
+/** A forecast notice floats, so that no row moves when it comes and goes, unless it would cover rows for long. */
+function useIsNoticeInline(): boolean {
+  const { isLargeText } = useTheme();
+  const isOnline = useEnvironment((state) => state.isOnline);
+  return !useSetting('feeds').forecast || (isLargeText && !isOnline);
+}
 
 function CountryParks({ countryCode }: { countryCode: string }): ReactElement {
   const { t, language } = useLocalizer();
@@ -62,6 +72,9 @@ function CountryParks({ countryCode }: { countryCode: string }): ReactElement {
   const isSearching = query.trim() !== '';
   const rows = isSearching || emptyReason || !parks ? NO_PARKS : parks;
   const rowsInView = useRowsInView(rows);
+  const refreshForecasts = useForecastLoader(rowsInView.items);
+  const isNoticeInline = useIsNoticeInline();
+  const lastParkInView = rowsInView.items.at(-1);
   const rowOrigin = sort === 'nearest' ? origin : null;
   const renderRow = useCallback((park: Place) => <ParkRow park={park} origin={rowOrigin} />, [rowOrigin]);
 
@@ -97,10 +110,11 @@ function CountryParks({ countryCode }: { countryCode: string }): ReactElement {
       >
         <ScreenTitle
           overline={
-            country &&
-            t(isCertifiedOnly ? 'browse.certifiedCount' : 'browse.parkCount', {
-              count: parks?.length ?? country.parkCount,
-            })
+            country?.parkCount
+              ? t(isCertifiedOnly ? 'browse.certifiedCount' : 'browse.parkCount', {
+                  count: parks?.length ?? country.parkCount,
+                })
+              : undefined
           }
           title={country?.names[language] ?? countryCode}
         />
@@ -113,17 +127,17 @@ function CountryParks({ countryCode }: { countryCode: string }): ReactElement {
             onChangeCertifiedOnly={setIsCertifiedOnly}
           />
         )}
+        {isNoticeInline && rows[0] && <ForecastNotice place={rows[0]} onRetry={refreshForecasts} />}
         {!isSearching && !parks && <Skeleton heights={SKELETON_HEIGHTS} />}
         {!isSearching && emptyReason && (
           <EmptyParkList reason={emptyReason} onAction={emptyActions[emptyReason]} />
         )}
       </BrowseList>
-      <ListStatus
-        parksInView={rowsInView.items}
-        sort={sort}
-        sorting={sorting}
-        onSortAgain={handleSortAgain}
-      />
+      <ListStatus parksInView={rowsInView.items} sort={sort} sorting={sorting} onSortAgain={handleSortAgain}>
+        {!isNoticeInline && lastParkInView && (
+          <ForecastNotice place={lastParkInView} onRetry={refreshForecasts} />
+        )}
+      </ListStatus>
     </ScreenFrame>
   );
 }

@@ -1,12 +1,10 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
-import { ForecastNotice } from '@/components/score/ForecastNotice';
 import { useBottomInset } from '@/components/screen/Screen';
 import type { Place } from '@/domain/place';
-import { useForecastLoader } from '@/state/feeds/useFeeds';
 import { useNowMs } from '@/state/RuntimeContext';
 import { useScorer } from '@/state/useScores';
 import { RADIUS, SCREEN_PADDING, SPACING } from '@/theme/metrics';
@@ -20,17 +18,24 @@ interface ListStatusProps {
   sort: ParkSort;
   sorting: Sorting;
   onSortAgain(): void;
+  /** A notice. */
+  children: ReactNode;
 }
 
-/** Loads the forecasts of the rows in view. What it has to say floats over the list, so that no row moves. */
-export function ListStatus({ parksInView, sort, sorting, onSortAgain }: ListStatusProps): ReactElement {
+/** Floats over the list. When the rows in view are out of order, it sorts them or offers to. */
+export function ListStatus({
+  parksInView,
+  sort,
+  sorting,
+  onSortAgain,
+  children,
+}: ListStatusProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const bottomInset = useBottomInset();
   const scorer = useScorer();
   const nowMs = useNowMs();
-  const refreshForecasts = useForecastLoader(parksInView);
-  const lastPark = parksInView.at(-1);
+
   const isOutOfOrder =
     !sorting.isPending && sort !== 'nearest' && !isSorted(parksInView, sort, { scorer, nowMs, origin: null });
   const { isAutomatic, sortAutomatically } = sorting;
@@ -50,11 +55,7 @@ export function ListStatus({ parksInView, sort, sorting, onSortAgain }: ListStat
           style={styles.chip}
         />
       )}
-      {lastPark && (
-        <View style={styles.backing}>
-          <ForecastNotice place={lastPark} onRetry={refreshForecasts} />
-        </View>
-      )}
+      <View style={styles.backing}>{children}</View>
     </View>
   );
 }

@@ -37,7 +37,7 @@ export function DrawnMap({
   return (
     <ViewportContext value={viewport}>
       <GestureDetector gesture={moveGesture}>
-        <View testID="drawn-map" collapsable={false} style={[styles.map, { backgroundColor: colors.water }]}>
+        <View testID="drawn-map" collapsable={false} style={[styles.map, { backgroundColor: colors.land }]}>
           <View style={styles.layers} aria-hidden>
             <TileLayers camera={tileCamera} size={size} />
             <TownLabels camera={tileCamera} size={size} markers={markers} />

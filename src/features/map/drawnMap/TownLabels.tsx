@@ -18,7 +18,7 @@ interface TownLabelsProps {
   markers: readonly { point: WorldPoint }[];
 }
 
-const LABEL_SIZE = { width: 120, height: 16 };
+const LABEL_SIZE = { width: 160, height: 16 };
 /** In points from a label's centre. A marker within it would cover part of the name. */
 const MARKER_CLEARANCE = { x: 48, y: 22 };
 /** In points, tried in this order. A label that is covered at each is left out. */
