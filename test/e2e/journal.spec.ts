@@ -103,7 +103,7 @@ test('search ignores case and accents', async ({ app, page }) => {
   await app.open({ path: '/journal' });
   await seedEntries(app, [{ notes: 'Clouds over Zürich' }, { notes: 'Orion' }]);
 
-  await page.getByRole('textbox', { name: 'Search notes and places' }).fill('ZURICH ');
+  await page.getByRole('textbox', { name: 'Search entries' }).fill('ZURICH ');
 
   await expect(app.getByText('Orion')).toBeHidden();
   await expect(app.getByText('Clouds over Zürich')).toBeVisible();

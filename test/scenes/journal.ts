@@ -5,6 +5,7 @@ import {
   chooseFiles,
   drawPhoto,
   fillDisk,
+  freeDisk,
   getButton,
   getNotesField,
   seedEntries,
@@ -135,6 +136,7 @@ const editorScenes: Scene[] = [
       await typeOnFullDisk(app);
       await chooseFiles(app, 'Add photos', [drawPhoto(0)]);
       await clickAndWait(app, 'Save', /Your phone is out of space\. Nothing/);
+      await freeDisk(app);
     },
   },
   {
@@ -142,6 +144,7 @@ const editorScenes: Scene[] = [
     async prepare(app) {
       await typeOnFullDisk(app);
       await clickAndWait(app, 'Back', 'Leave without saving?');
+      await freeDisk(app);
     },
   },
   {

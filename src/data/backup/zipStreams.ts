@@ -1,4 +1,5 @@
-import { Inflate, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
+import { buf as updateCrc } from 'crc-32';
+import { Inflate, Zip, ZipDeflate, type ZipInputFile } from 'fflate';
 
 import type { FileSource, WriteBytes } from '../fileStore';
 import { BackupError } from './errors';
@@ -17,26 +18,46 @@ export async function extractEntry(source: FileSource, entry: ZipEntry, write: W
     throw new BackupError('unsupportedZip', `${path} is encrypted or uses method ${compressionMethod}`);
   }
   const outputChunks: Uint8Array[] = [];
-  // fflate exposes its CRC-32 only as a property of this stream.
-  const output = new ZipPassThrough(path);
-  output.ondata = (_error, chunk) => outputChunks.push(chunk);
-  const input = compressionMethod === STORED ? output : new Inflate((chunk) => output.push(chunk));
-  const chunkSize = compressionMethod === STORED ? CHUNK_BYTES : DEFLATED_CHUNK_BYTES;
+  const inflater = compressionMethod === DEFLATED ? new Inflate((chunk) => outputChunks.push(chunk)) : null;
+  const chunkSize = inflater ? DEFLATED_CHUNK_BYTES : CHUNK_BYTES;
   const dataOffset = await readDataOffset(source, entry);
+  let size = 0;
+  let crc = 0;
 
   for (let offset = 0; offset < compressedSize; offset += chunkSize) {
     const chunk = await readRange(source, dataOffset + offset, Math.min(chunkSize, compressedSize - offset));
     try {
-      input.push(chunk, input !== output && offset + chunkSize >= compressedSize);
+      if (inflater) inflater.push(chunk, offset + chunkSize >= compressedSize);
+      else outputChunks.push(chunk);
     } catch (error) {
       throw new BackupError('damaged', `${path} cannot be inflated: ${String(error)}`);
     }
-    if (output.size > entry.size) break;
-    for (const outputChunk of outputChunks.splice(0)) await write(outputChunk);
+    for (const outputChunk of outputChunks.splice(0)) {
+      size += outputChunk.length;
+      if (size > entry.size) throw new BackupError('damaged', `${path} exceeds its size ${entry.size}`);
+      crc = updateCrc(outputChunk, crc);
+      await write(outputChunk);
+    }
   }
-  output.push(new Uint8Array(), true);
-  if (output.size !== entry.size || output.crc >>> 0 !== entry.crc) {
+  if (size !== entry.size || crc >>> 0 !== entry.crc) {
     throw new BackupError('damaged', `${path} does not match its size ${entry.size} and CRC-32 ${entry.crc}`);
+  }
+}
+
+/** Like fflate's `ZipPassThrough`, with a faster CRC-32: without a JIT, that is most of a backup's time. */
+class StoredFile implements ZipInputFile {
+  readonly compression = STORED;
+  size = 0;
+  crc = 0;
+  mtime?: ZipInputFile['mtime'];
+  ondata?: ZipInputFile['ondata'];
+
+  constructor(readonly filename: string) {}
+
+  push(chunk: Uint8Array, isFinal = false): void {
+    this.size += chunk.length;
+    this.crc = updateCrc(chunk, this.crc);
+    this.ondata?.(null, chunk as Uint8Array<ArrayBuffer>, isFinal);
   }
 }
 
@@ -59,7 +80,7 @@ export function createZipWriter(write: WriteBytes, modifiedAtMs: number): ZipWri
 
   return {
     async addFile(path, source, compression) {
-      const file = compression === 'store' ? new ZipPassThrough(path) : new ZipDeflate(path);
+      const file = compression === 'store' ? new StoredFile(path) : new ZipDeflate(path);
       file.mtime = modifiedAtMs;
       zip.add(file);
       for (let offset = 0; offset < source.size; offset += CHUNK_BYTES) {

@@ -12,6 +12,7 @@ import { countCharacters, findEntryProblem, MAX_NOTE_LENGTH } from '@/domain/jou
 import { createEditorSession, type EditorSource } from '@/state/journal/editorSession';
 import { useLocalizer, useRuntime } from '@/state/RuntimeContext';
 import { MIN_TOUCH_SIZE, SCREEN_PADDING, SPACING } from '@/theme/metrics';
+import { useTheme } from '@/theme/theme';
 
 import { NightFields } from './NightFields';
 import { PhotoGrid } from './PhotoGrid';
@@ -21,6 +22,7 @@ import { useEditorExit } from './useEditorExit';
 export function EntryEditor({ source }: { source: EditorSource }): ReactElement {
   const runtime = useRuntime();
   const { t, formatNumber } = useLocalizer();
+  const { isLargeText } = useTheme();
   const [session] = useState(() => createEditorSession(runtime, source));
   const { content, draftStatus, isAddingPhotos } = useStore(session.store);
   const { isBusy, failure, finish, leavePrompt } = useEditorExit(session);
@@ -61,13 +63,18 @@ export function EntryEditor({ source }: { source: EditorSource }): ReactElement 
     else void finish(session.discardDraft);
   }
 
-  // Save and storage failures are in the header, which the keyboard never covers.
+  // With large text a storage failure would fill the header, so it is at the top of the content instead.
+  useEffect(() => {
+    if (storageText && isLargeText) scrollRef.current?.scrollTo({ y: 0 });
+  }, [storageText, isLargeText]);
+
+  // The keyboard never covers the header.
   const header = (
     <>
       <BackBar>
         <Button label={t('common.save')} disabled={isLocked} style={styles.save} onPress={saveEntry} />
       </BackBar>
-      {storageText && (
+      {storageText && !isLargeText && (
         <View style={styles.storageNotice}>
           <ProblemNotice message={storageText} />
         </View>
@@ -77,6 +84,7 @@ export function EntryEditor({ source }: { source: EditorSource }): ReactElement 
 
   return (
     <Screen header={header} scrollRef={scrollRef}>
+      {storageText && isLargeText && <ProblemNotice message={storageText} />}
       <ScreenTitle
         overline={t(draftStatus === 'stored' ? 'journal.draft.kept' : 'journal.privateOverline')}
         title={t(source.entry ? 'journal.editor.editTitle' : 'journal.editor.newTitle')}

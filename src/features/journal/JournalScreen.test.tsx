@@ -40,7 +40,7 @@ test('a search without a match names the query', async () => {
   await addEntry(runtime, 'entry');
   renderScreen(runtime, JournalScreen);
 
-  fireEvent.changeText(await screen.findByLabelText('Search notes and places'), 'comet');
+  fireEvent.changeText(await screen.findByLabelText('Search entries'), 'comet');
 
   expect(await screen.findByText(/No entry matches “comet”/)).toBeOnTheScreen();
 });

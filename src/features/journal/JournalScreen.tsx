@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
 import { BrandBar } from '@/components/screen/BrandBar';
 import { Screen, ScreenFrame } from '@/components/screen/Screen';
 import { ScreenTitle } from '@/components/screen/ScreenTitle';
@@ -12,6 +13,7 @@ import { Skeleton } from '@/components/Skeleton';
 import { SearchField } from '@/components/TextField';
 import { useLocalizer } from '@/state/RuntimeContext';
 import { SCREEN_PADDING, SPACING } from '@/theme/metrics';
+import { useTheme } from '@/theme/theme';
 
 import { EntryList } from './EntryList';
 import { JournalDrawing } from './JournalDrawing';
@@ -19,6 +21,7 @@ import { useDrafts, useEntryCount } from './useJournal';
 
 export function JournalScreen(): ReactElement {
   const { t, formatNumber } = useLocalizer();
+  const { isLargeText } = useTheme();
   const navigation = useNavigation();
   const entryCount = useEntryCount();
   const drafts = useDrafts();
@@ -69,13 +72,17 @@ export function JournalScreen(): ReactElement {
           }
           title={t('journal.title')}
           accessory={
-            <Chip
-              icon="add"
-              isHighlighted
-              label={t('journal.add')}
-              aria-label={t('journal.addEntry')}
-              onPress={addEntry}
-            />
+            isLargeText ? (
+              <IconButton icon="add-circle" tone="accent" label={t('journal.addEntry')} onPress={addEntry} />
+            ) : (
+              <Chip
+                icon="add"
+                isHighlighted
+                label={t('journal.add')}
+                aria-label={t('journal.addEntry')}
+                onPress={addEntry}
+              />
+            )
           }
         />
         {hasEntries && (

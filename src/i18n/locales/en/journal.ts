@@ -13,7 +13,7 @@ export const journal = {
     importBackup: 'Import a backup',
   },
   search: {
-    label: 'Search notes and places',
+    label: 'Search entries',
     noResults: 'No entry matches “{{query}}”. Try fewer words, a place or a year.',
   },
   draft: {
