@@ -1,5 +1,6 @@
 import { type AppDriver, expect, test } from './support/app';
 import { waitForForecasts } from './support/map';
+import { openCatalog } from '../support/openCatalog';
 
 const path = '/browse/US';
 
@@ -129,4 +130,15 @@ test('the Certified filter leaves only certified places', async ({ app, page }) 
 
   await expect(app.getByText(/^Westhavelland/)).toBeVisible();
   await expect(app.getByText('Harz', { exact: true })).toHaveCount(0);
+});
+
+test('the browser reads the same places from the catalog as Node does', async ({ app, page }) => {
+  await app.open({ origin: null });
+  const expectedParks = await (await openCatalog()).listParksInCountry('NZ');
+
+  const parks = await page.evaluate(async () =>
+    (await duskline.loadRuntime()).catalog.listParksInCountry('NZ'),
+  );
+
+  expect(parks).toEqual(expectedParks);
 });

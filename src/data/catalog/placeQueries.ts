@@ -25,7 +25,8 @@ interface PlaceRow extends Coordinates {
   region_name: string | null;
   time_zone: string;
   glow_step: number | null;
-  cloud_pct: Uint8Array;
+  /** Text, because expo-sqlite's browser build overwrites a row's BLOB when it reads the next row. */
+  cloud_hex: string;
   elevation_m: number | null;
   dark_sky_category: DarkSkyCategory | null;
   us_park_code: string | null;
@@ -43,7 +44,7 @@ export async function selectPlaces(
     `SELECT places.id, kind, name, local_names, country_code, ${COORDINATE_COLUMNS},
        (SELECT name FROM regions WHERE code = region_code) AS region_name,
        (SELECT name FROM time_zones WHERE id = time_zone_id) AS time_zone,
-       glow_step, cloud_pct, elevation_m, dark_sky_category, us_park_code
+       glow_step, hex(cloud_pct) AS cloud_hex, elevation_m, dark_sky_category, us_park_code
      FROM ${clauses}`,
     parameters,
   );
@@ -90,6 +91,13 @@ function listBoxParameters(center: Coordinates, radiusKm: number): number[][] {
   );
 }
 
+function parseHexBytes(hex: string): number[] {
+  const bytes: number[] = [];
+  for (let offset = 0; offset < hex.length; offset += 2)
+    bytes.push(parseInt(hex.slice(offset, offset + 2), 16));
+  return bytes;
+}
+
 function convertRowToPlace(row: PlaceRow): Place {
   return {
     id: row.id,
@@ -104,7 +112,7 @@ function convertRowToPlace(row: PlaceRow): Place {
     regionId: getRegionId(row, row.country_code === 'US' ? 0.1 : 0.5),
     glowMag: row.glow_step === null ? NATURAL_SKY_MAG : convertStepToMag(row.glow_step),
     isGlowAssumed: row.glow_step === null,
-    usualCloudByMonth: Array.from(row.cloud_pct),
+    usualCloudByMonth: parseHexBytes(row.cloud_hex),
     elevationM: row.elevation_m,
     isProtectedArea: row.kind === 'protectedArea',
     darkSkyCategory: row.dark_sky_category,
