@@ -1,0 +1,62 @@
+import type { Translation } from '../../translation';
+import type { en } from '../en';
+
+export const night: Translation<typeof en.night> = {
+  previous: '前の夜',
+  next: '次の夜',
+  openPlace: 'この場所のすべての夜',
+  scoreGuide: 'スコアのしくみ',
+  cloudSource: '雲：{{source}}',
+  moonStatus: {
+    moonrise: '月の出 {{time}}',
+    moonset: '月の入り {{time}}',
+    moonUp: '一晩中月あり',
+    moonDown: '一晩中月なし',
+  },
+  parts: {
+    title: 'スコアの内訳',
+    value: '{{value}} / 25',
+    name: { moon: '月', cloud: '雲', glow: '光害', darkHours: '暗夜' },
+    sum: '4つの要素の合計は{{total}}点です。',
+    capped: '合計は{{sum}}点ですが、10点未満の要素があるため{{total}}点が上限になります。',
+    smokeCapped: '合計は{{sum}}点ですが、煙が濃いため{{total}}点が上限になります。',
+    moonDown: '月（輝面{{lit}}）は、最も暗い時間帯にはずっと沈んでいます。',
+    moonUp: '月（輝面{{lit}}）は、最も暗い時間帯にずっと出ています。',
+    moonPartly: '月（輝面{{lit}}）は、最も暗い時間帯の{{share}}の間出ています。',
+    cloud: {
+      forecast: '最も暗い時間帯の雲量は、予報では{{cloud}}です。',
+      blended: '雲量は約{{cloud}}です。予報を{{weight}}、残りを平年の雲量として計算しています。',
+      usual: 'この時期の平年の雲量は約{{cloud}}です。',
+    },
+    glow: '天頂の空の明るさは約{{magnitude}}等/平方秒角で、ボートル・スケール（1が最も暗く、9が最も明るい）のクラス{{bortleClass}}です。',
+    glowAssumed: '{{magnitude}}等/平方秒角の自然な夜空と仮定しています。',
+    darkness: '太陽が地平線下18°より低い時間は{{duration}}です。8時間で満点の25点になります。',
+    noDarkness: '太陽は地平線下18°まで沈みません。月と雲は、真夜中をはさむ2時間で採点しています。',
+  },
+  basis: {
+    satelliteImage: '光害は衛星の夜間光画像（{{period}}）からの推定で、実測値ではありません。',
+    satelliteRadiance: '光害は衛星の夜間光データ（{{period}}）からの推定で、実測値ではありません。',
+    glowAssumed: 'この場所には夜間光データがないため、光害は仮定値です。',
+    climateEstimate: '平年の雲量は地域の気候からの推定で、観測記録ではありません。',
+    weatherRecords: '平年の雲量は気象記録（{{period}}）からの推定です。',
+  },
+  times: {
+    title: '時刻',
+    zone: '時刻は現地時間（{{offset}}）です。',
+    sunset: '日の入り',
+    civilDusk: '市民薄明の終わり',
+    darknessStart: '暗夜の始まり',
+    darknessEnd: '暗夜の終わり',
+    civilDawn: '市民薄明の始まり',
+    sunrise: '日の出',
+    moonrise: '月の出',
+    moonset: '月の入り',
+  },
+  unknown: {
+    title: 'わからないこと',
+    usual: 'この夜には予報が反映されていないため、実際の雲の量は大きく異なる場合があります。',
+    blended: '先の予報は変わりやすいものです。日が近づいたら、もう一度ご確認ください。',
+    smoke: 'この夜の煙の状況は不明です。',
+    horizon: '山や木、近くの照明は考慮していません。',
+  },
+};

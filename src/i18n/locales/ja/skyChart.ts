@@ -1,0 +1,47 @@
+import type { Translation } from '../../translation';
+import type { en } from '../en';
+
+export const skyChart: Translation<typeof en.skyChart> = {
+  title: '星を探す',
+  chartLabel: '{{place}}の{{time}}の星図です。表示中の天体は「天体を探す」で一覧できます。',
+  zoomIn: '拡大',
+  zoomOut: '縮小',
+  follow: '端末の向きに連動',
+  speak: '音声ガイド',
+  clearTarget: '{{name}}の案内を終了',
+  position: '{{direction}} · 高度{{degrees}}°',
+  facing: '{{direction}}の空',
+  nightOf: '{{date}}の夜',
+  belowHorizon: '地平線の下',
+  belowHorizonAllNight: '一晩中、地平線の下',
+  showBestTime: '{{time}}の空を表示',
+  now: '現在',
+  timeLabel: '時刻',
+  correction: 'コンパスを{{degrees}}°補正中。リセット',
+  status: {
+    following: '端末の背面を空に向けてください。星がずれるときは、左右にドラッグします。',
+    manual: 'ドラッグで見回せます。名前をタップすると案内します。',
+    unavailable: 'この端末にはモーションセンサーがないため、星図は連動しません。ドラッグで見回せます。',
+    denied: 'モーションへのアクセスがオフのため、星図は連動しません。ドラッグで見回せます。',
+    daytime: '太陽が出ているため、星は見えません。太陽は絶対に直接見ないでください。',
+  },
+  guidance: {
+    left_one: '左へ{{count}}度',
+    left_other: '左へ{{count}}度',
+    right_one: '右へ{{count}}度',
+    right_other: '右へ{{count}}度',
+    up_one: '上へ{{count}}度',
+    up_other: '上へ{{count}}度',
+    down_one: '下へ{{count}}度',
+    down_other: '下へ{{count}}度',
+    arrived: '正面に{{name}}',
+  },
+  list: {
+    open: '天体を探す',
+    title: '{{time}}の空',
+    search: '天体を検索',
+    categoryLabel: '天体の種類',
+    category: { highlights: '注目', stars: '恒星', constellations: '星座', sights: '双眼鏡' },
+    noResults: '「{{query}}」に一致する天体はありません。惑星、明るい星、星座の名前でお試しください。',
+  },
+};
