@@ -9,6 +9,8 @@ const DEATH_VALLEY = '/place/us-deva';
 const getTimeline = (page: Page) => page.getByRole('slider', { name: 'Next 30 nights' });
 const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 const getHeaderTotal = (app: AppDriver) => app.getByTestId('place-score').getByTestId('score-total');
+const getDialTotal = (app: AppDriver) =>
+  app.page.getByRole('img', { name: /out of 100/ }).getByTestId('dial-total');
 const readText = async (locator: Locator) => (await locator.textContent()) ?? '';
 const listSavedPlaces = (page: Page) =>
   page.evaluate(async () => (await duskline.loadRuntime()).saved.store.getState().savedPlaces);
@@ -132,7 +134,7 @@ test('Night detail shows the total that the calendar showed', async ({ app }) =>
   await day.click();
   await day.click();
 
-  await expect(app.getByTestId('dial-total')).toHaveText(total);
+  await expect(getDialTotal(app)).toHaveText(total);
   await expect(app.getByTestId('cloud-source')).toHaveText('Blended');
 });
 
@@ -255,6 +257,6 @@ test('the year plan lists 12 new Moons, and opens a weekend with the same score'
 
   await periods.nth(3).getByRole('button').first().click();
 
-  await expect(app.getByTestId('dial-total')).toHaveText(total);
+  await expect(getDialTotal(app)).toHaveText(total);
   await expect(app.getByTestId('cloud-source')).toHaveText('Usual clouds only');
 });
