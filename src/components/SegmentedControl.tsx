@@ -11,7 +11,7 @@ interface SegmentedControlProps<Value extends string> {
   label: string;
   options: readonly { value: Value; label: string }[];
   value: Value;
-  onChange(value: Value): void;
+  onChange: (value: NoInfer<Value>) => void;
   /** `tabs` switch the content below; `choice` picks a value. */
   purpose?: 'tabs' | 'choice';
 }
