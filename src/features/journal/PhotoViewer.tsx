@@ -1,15 +1,17 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/Button';
-import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
+import { Panel } from '@/components/Panel';
 import { Stepper } from '@/components/Stepper';
+import { Text } from '@/components/Text';
 import { clamp } from '@/domain/clamp';
+import { useServices } from '@/state/RuntimeContext';
 import { SPACING } from '@/theme/metrics';
 import { PHOTO_BACKDROP } from '@/theme/photoColors';
 import { useTheme } from '@/theme/theme';
@@ -52,6 +54,26 @@ function FullPhoto({ name, onSwipe }: { name: string; onSwipe(step: -1 | 1): voi
   );
 }
 
+/** Part of the viewer instead of a `ConfirmSheet`, which would nest one modal in another. */
+function RemovalPrompt({ onConfirm, onCancel }: { onConfirm(): void; onCancel(): void }): ReactElement {
+  const { t } = useTranslation();
+  const { system } = useServices();
+  const title = t('journal.removePhoto.title');
+  useEffect(() => system.announce(title), [system, title]);
+  return (
+    <ScrollView style={styles.prompt}>
+      <Panel style={styles.promptPanel}>
+        <Text variant="headline" role="heading">
+          {title}
+        </Text>
+        <Text tone="textMuted">{t('journal.removePhoto.message')}</Text>
+        <Button variant="destructive" label={t('journal.removePhoto.confirm')} onPress={onConfirm} />
+        <Button variant="plain" label={t('common.cancel')} onPress={onCancel} />
+      </Panel>
+    </ScrollView>
+  );
+}
+
 interface PhotoViewerProps {
   photoNames: string[];
   /** The photo that is shown, one of `photoNames`. */
@@ -64,7 +86,8 @@ interface PhotoViewerProps {
 export function PhotoViewer({ photoNames, name, onShow, onRemove }: PhotoViewerProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const [isConfirming, setIsConfirming] = useState(false);
+  // Holds the name, so that swiping to another photo withdraws the question.
+  const [nameToRemove, setNameToRemove] = useState<string | null>(null);
   const index = photoNames.indexOf(name);
   const title = t('journal.photos.position', { position: index + 1, total: photoNames.length });
   const closeViewer = (): void => onShow(null);
@@ -90,28 +113,23 @@ export function PhotoViewer({ photoNames, name, onShow, onRemove }: PhotoViewerP
             <IconButton
               icon="trash-outline"
               label={t('journal.removePhoto.action')}
-              onPress={() => setIsConfirming(true)}
+              onPress={() => setNameToRemove(name)}
             />
           </View>
           <FullPhoto key={name} name={name} onSwipe={showAdjacent} />
-          <Stepper
-            title={title}
-            previousLabel={t('journal.photos.previous')}
-            nextLabel={t('journal.photos.next')}
-            hasPrevious={index > 0}
-            hasNext={index < photoNames.length - 1}
-            onStep={showAdjacent}
-          />
+          {nameToRemove === name ? (
+            <RemovalPrompt onConfirm={() => onRemove(name)} onCancel={() => setNameToRemove(null)} />
+          ) : (
+            <Stepper
+              title={title}
+              previousLabel={t('journal.photos.previous')}
+              nextLabel={t('journal.photos.next')}
+              hasPrevious={index > 0}
+              hasNext={index < photoNames.length - 1}
+              onStep={showAdjacent}
+            />
+          )}
         </View>
-        {isConfirming && (
-          <ConfirmSheet
-            title={t('journal.removePhoto.title')}
-            message={t('journal.removePhoto.message')}
-            confirmLabel={t('journal.removePhoto.confirm')}
-            onConfirm={() => onRemove(name)}
-            onCancel={() => setIsConfirming(false)}
-          />
-        )}
       </GestureHandlerRootView>
     </Modal>
   );
@@ -121,5 +139,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   viewer: { flex: 1, backgroundColor: PHOTO_BACKDROP },
   bar: { flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: SPACING.xs },
+  prompt: { flexGrow: 0 },
+  promptPanel: { margin: SPACING.sm, gap: SPACING.md },
   message: { flexGrow: 1, justifyContent: 'center', padding: SPACING.lg },
 });
