@@ -1,10 +1,10 @@
 import type { HorizontalPosition } from '@/domain/sky/coordinates';
 import { createLevelOrientation } from '@/domain/skyChart/orientation';
-import type { MotionAccess, MotionService } from '@/services/motion';
+import type { MotionService } from '@/services/motion';
 
 declare global {
   /** Set by a test before it opens the chart. Without it the browser has no sensors. */
-  var motionAccess: MotionAccess | undefined;
+  var hasMotionSensors: boolean | undefined;
   interface WindowEventMap {
     /** Dispatched by a test: where the phone points, relative to magnetic north. */
     phonepointing: CustomEvent<HorizontalPosition>;
@@ -13,7 +13,7 @@ declare global {
 
 export function createBrowserMotion(): MotionService {
   return {
-    requestAccess: async () => globalThis.motionAccess ?? 'unavailable',
+    hasSensors: async () => globalThis.hasMotionSensors ?? false,
     subscribe(listener) {
       const handlePointing = ({ detail }: WindowEventMap['phonepointing']): void =>
         listener(createLevelOrientation(detail));

@@ -51,6 +51,8 @@ export function Adjustable({
       aria-valuetext={valueText}
       accessibilityActions={ACTIONS}
       onAccessibilityAction={(event) => handleInput(event.nativeEvent.actionName)}
+      // Without a handler, VoiceOver's double tap lands in the middle of the control and changes its value.
+      onAccessibilityTap={() => undefined}
       {...keyboardProps}
       {...props}
     />

@@ -1,10 +1,11 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 
 import type { Place, PlaceKind } from '@/domain/place';
 import { joinFacts } from '@/i18n/joinText';
 import { describePlaceKind, describePlaceName } from '@/i18n/placeText';
 import { useLocalizer, useRuntime } from '@/state/RuntimeContext';
+import { useAnnouncement } from '@/state/useAnnouncement';
 import { useCountryNames } from '@/state/useCountries';
 
 import { EmptyState } from './EmptyState';
@@ -34,7 +35,7 @@ export function PlaceSearchResults({
   otherResultCount = 0,
   onSelect,
 }: PlaceSearchResultsProps): ReactElement | null {
-  const { catalog, services } = useRuntime();
+  const { catalog } = useRuntime();
   const localizer = useLocalizer();
   const { t } = localizer;
   const getCountryName = useCountryNames();
@@ -47,10 +48,7 @@ export function PlaceSearchResults({
   });
   const resultCount = trimmedQuery === '' || !places ? undefined : places.length + otherResultCount;
 
-  useEffect(() => {
-    if (resultCount !== undefined)
-      services.system.announce(t('common.search.resultCount', { count: resultCount }));
-  }, [resultCount, services, t]);
+  useAnnouncement(resultCount !== undefined && t('common.search.resultCount', { count: resultCount }));
 
   if (!places || resultCount === undefined) return null;
   if (resultCount === 0) {

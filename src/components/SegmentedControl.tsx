@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/metrics';
 import { createStyles } from '@/theme/theme';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** iOS has no trait for a tab, so VoiceOver would not call it a control. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 interface SegmentedControlProps<Value extends string> {
   label: string;
@@ -33,7 +36,7 @@ export function SegmentedControl<Value extends string>({
           <Touchable
             key={option.value}
             {...(isTabs
-              ? { role: 'tab', 'aria-selected': isSelected }
+              ? { role: TAB_ROLE, 'aria-selected': isSelected }
               : { role: 'radio', 'aria-checked': isSelected })}
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selected]}

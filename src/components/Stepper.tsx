@@ -31,7 +31,7 @@ export function Stepper({
         disabled={!hasPrevious}
         onPress={() => onStep(-1)}
       />
-      <Text variant="name" role="heading" aria-live="polite" isCentered style={styles.title}>
+      <Text variant="name" role="heading" accessibilityLiveRegion="polite" isCentered style={styles.title}>
         {title}
       </Text>
       <IconButton

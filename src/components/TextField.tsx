@@ -2,6 +2,7 @@ import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
+import { useAnnouncement } from '@/state/useAnnouncement';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/metrics';
 import { createStyles, useTheme } from '@/theme/theme';
 import { getTextStyle } from '@/theme/typography';
@@ -38,6 +39,7 @@ export function TextField({
   ...props
 }: InputProps & { error?: string | null; hint?: string }): ReactElement {
   const styles = useStyles();
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <Text variant="caption" tone="textMuted" aria-hidden>

@@ -1,3 +1,5 @@
+import { createTaskQueue } from '@/domain/taskQueue';
+
 import type { SqlDatabase } from './sql';
 
 /** A writable database. Operations run one at a time, so none sees another's uncommitted rows. */
@@ -13,13 +15,7 @@ export class NewerDatabaseError extends Error {
 }
 
 function serializeAccess(connection: SqlDatabase): Database {
-  let lastOperation: Promise<unknown> = Promise.resolve();
-
-  function enqueue<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = lastOperation.then(operation);
-    lastOperation = result.catch(() => undefined);
-    return result;
-  }
+  const enqueue = createTaskQueue();
 
   return {
     getAllAsync: (sql, parameters) => enqueue(() => connection.getAllAsync(sql, parameters)),

@@ -62,7 +62,9 @@ export function createDateFormat(
     timeMs + getUtcOffsetMs(timeZone, timeMs);
 
   function formatTime(timeMs: number, timeZone: string): string {
-    return timeFormatter.format(getWallClockMs(Math.round(timeMs / MINUTE_MS) * MINUTE_MS, timeZone));
+    const wallClockMs = getWallClockMs(Math.round(timeMs / MINUTE_MS) * MINUTE_MS, timeZone);
+    // A non-breaking space keeps "PM" on the line of its time.
+    return timeFormatter.format(wallClockMs).replace(/\s/g, '\u00a0');
   }
 
   return {

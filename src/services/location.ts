@@ -13,14 +13,19 @@ export interface LocationService {
 
 const FIX_TIMEOUT_MS = 20_000;
 const MAX_APPROXIMATE_AGE_MS = 10 * 60_000;
+const POSITION_OPTIONS: Location.LocationOptions = {
+  // Selects GPS, the only source that works without a signal.
+  accuracy: Location.Accuracy.High,
+  // Android's dialog pauses the app, and declining it would repeat the request on the return to the foreground.
+  mayShowUserSettingsDialog: false,
+};
 
 async function readPosition(accuracy: 'approximate' | 'precise'): Promise<Coordinates> {
   const recent =
     accuracy === 'approximate'
       ? await Location.getLastKnownPositionAsync({ maxAge: MAX_APPROXIMATE_AGE_MS })
       : null;
-  // High accuracy selects GPS, the only source that works without a signal.
-  const { coords } = recent ?? (await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }));
+  const { coords } = recent ?? (await Location.getCurrentPositionAsync(POSITION_OPTIONS));
   return { lat: coords.latitude, lon: coords.longitude };
 }
 

@@ -9,6 +9,8 @@ export interface EnvironmentState {
   nowMs: number;
   isOnline: boolean;
   isForeground: boolean;
+  /** False also while the app switcher or a system panel covers the app on iOS. */
+  isActive: boolean;
   preferences: SystemPreferences;
 }
 
@@ -24,6 +26,7 @@ export function createEnvironment({ clock, system }: Services): Environment {
     nowMs: getMinuteMs(),
     isOnline: true,
     isForeground: false,
+    isActive: false,
     preferences: system.getPreferences(),
   }));
 

@@ -35,6 +35,7 @@ export function startForegroundSync(runtime: Runtime): () => void {
   const { services, environment, origin, feeds } = runtime;
 
   function handleAppState(state: string): void {
+    environment.store.setState({ isActive: state === 'active' });
     const isForeground = state !== 'background';
     if (isForeground === environment.store.getState().isForeground) return;
     environment.readClock();
@@ -63,5 +64,7 @@ export function startForegroundSync(runtime: Runtime): () => void {
     unsubscribeFromNetwork();
     clearInterval(clockTimer);
     stopLiveUpdates();
+    // The runtime outlives the UI on Android. Without a network listener, a background task must try its requests.
+    environment.store.setState({ isOnline: true });
   };
 }

@@ -1,3 +1,4 @@
+import { createTaskQueue } from '@/domain/taskQueue';
 import type { Services } from '@/services/services';
 
 import { getHomePlace } from './homePlace';
@@ -24,11 +25,11 @@ async function publishOutputs(runtime: Runtime): Promise<void> {
 export function startOutputSync(runtime: Runtime): () => void {
   const { environment, settings, saved, origin, scorer, localizer, nightVisionOverride, feeds } = runtime;
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let lastPublication = Promise.resolve();
+  const enqueue = createTaskQueue();
 
   function publishNow(): void {
     clearTimeout(timer);
-    lastPublication = lastPublication.then(() => publishOutputs(runtime));
+    void enqueue(() => publishOutputs(runtime));
   }
 
   function schedulePublication(): void {

@@ -15,7 +15,7 @@ export async function openTestRuntime(
   world = createTestWorld(),
 ): Promise<TestRuntime> {
   const runtime = await loadRuntime({ ...createTestServices(world), ...overrides });
-  runtime.environment.store.setState({ isForeground: true });
+  runtime.environment.store.setState({ isForeground: true, isActive: true });
   // Without this, react-query's garbage-collection timers keep Jest from exiting.
   const { queries, mutations } = runtime.queryClient.getDefaultOptions();
   runtime.queryClient.setDefaultOptions({

@@ -12,7 +12,7 @@ function SystemBars({ isNightVision }: { isNightVision: boolean }): ReactElement
   return (
     <>
       <StatusBar style="light" hidden={isNightVision} />
-      <NavigationBar style="dark" hidden={isNightVision} />
+      <NavigationBar style="light" hidden={isNightVision} />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -6,7 +6,8 @@ import { Icon } from '@/components/Icon';
 import { Divider, Panel } from '@/components/Panel';
 import { Text } from '@/components/Text';
 import { joinSpoken } from '@/i18n/joinText';
-import { useLocalizer, useServices } from '@/state/RuntimeContext';
+import { useLocalizer } from '@/state/RuntimeContext';
+import { useAnnouncement } from '@/state/useAnnouncement';
 import { SPACING } from '@/theme/metrics';
 import { createStyles } from '@/theme/theme';
 
@@ -28,9 +29,8 @@ function Progress({ label, percent }: { label: string; percent: number }): React
 
 function Outcome({ lines, isFailure }: { lines: string[]; isFailure: boolean }): ReactElement {
   const styles = useStyles();
-  const { system } = useServices();
   const spokenText = joinSpoken(...lines);
-  useEffect(() => system.announce(spokenText), [system, spokenText]);
+  useAnnouncement(spokenText);
   return (
     <View style={styles.row}>
       <Icon

@@ -50,7 +50,7 @@ async function openField({
     display,
     navigation,
     setForeground: (isForeground: boolean) =>
-      runAndFlush(() => runtime.environment.store.setState({ isForeground })),
+      runAndFlush(() => runtime.environment.store.setState({ isForeground, isActive: isForeground })),
     advanceClock: (durationMs: number) =>
       runAndFlush(() => {
         runtime.world.nowMs += durationMs;

@@ -22,13 +22,14 @@ export function useFieldDisplay(chosenLevel: number | null): boolean {
 
   useEffect(() => {
     function updateBrightness(): void {
-      const { isForeground } = environment.store.getState();
-      (isForeground ? dimmer.dim(chosenLevel) : dimmer.restore()).catch(() => setHasFailed(true));
+      // iOS ignores brightness changes from the background, so the level is restored as soon as the app is inactive.
+      const { isActive } = environment.store.getState();
+      (isActive ? dimmer.dim(chosenLevel) : dimmer.restore()).catch(() => setHasFailed(true));
     }
     updateBrightness();
     // A covered screen is frozen and does not render, so this subscribes to the store instead of selecting from it.
     return environment.store.subscribe((state, previous) => {
-      if (state.isForeground !== previous.isForeground) updateBrightness();
+      if (state.isActive !== previous.isActive) updateBrightness();
     });
   }, [dimmer, environment, chosenLevel]);
 

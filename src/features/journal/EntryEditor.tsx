@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { ProblemNotice } from '@/components/ProblemNotice';
 import { BackBar } from '@/components/screen/BackBar';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenTitle } from '@/components/screen/ScreenTitle';
@@ -16,7 +17,6 @@ import { useTheme } from '@/theme/theme';
 
 import { NightFields } from './NightFields';
 import { PhotoGrid } from './PhotoGrid';
-import { ProblemNotice } from './ProblemNotice';
 import { useEditorExit } from './useEditorExit';
 
 export function EntryEditor({ source }: { source: EditorSource }): ReactElement {

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/Button';
+import { ProblemNotice } from '@/components/ProblemNotice';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -16,7 +17,6 @@ import { SPACING } from '@/theme/metrics';
 
 import { Thumbnail, usePhotoFile } from './Photo';
 import { PhotoViewer } from './PhotoViewer';
-import { ProblemNotice } from './ProblemNotice';
 
 function PhotoTile({ name, label, onPress }: { name: string; label: string; onPress(): void }): ReactElement {
   const { t } = useTranslation();

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -11,7 +11,7 @@ import { Panel } from '@/components/Panel';
 import { Stepper } from '@/components/Stepper';
 import { Text } from '@/components/Text';
 import { clamp } from '@/domain/clamp';
-import { useServices } from '@/state/RuntimeContext';
+import { useAnnouncement } from '@/state/useAnnouncement';
 import { SPACING } from '@/theme/metrics';
 import { PHOTO_BACKDROP } from '@/theme/photoColors';
 import { useTheme } from '@/theme/theme';
@@ -57,9 +57,8 @@ function FullPhoto({ name, onSwipe }: { name: string; onSwipe(step: -1 | 1): voi
 /** Part of the viewer instead of a `ConfirmSheet`, which would nest one modal in another. */
 function RemovalPrompt({ onConfirm, onCancel }: { onConfirm(): void; onCancel(): void }): ReactElement {
   const { t } = useTranslation();
-  const { system } = useServices();
   const title = t('journal.removePhoto.title');
-  useEffect(() => system.announce(title), [system, title]);
+  useAnnouncement(title);
   return (
     <ScrollView style={styles.prompt}>
       <Panel style={styles.promptPanel}>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -14,7 +14,8 @@ import type { NightScore } from '@/domain/scoring/types';
 import { joinFacts, joinSpoken } from '@/i18n/joinText';
 import { describePlaceKind, describePlaceName } from '@/i18n/placeText';
 import { describeBestHours, describeScore } from '@/i18n/scoreText';
-import { useLocalizer, useServices } from '@/state/RuntimeContext';
+import { useLocalizer } from '@/state/RuntimeContext';
+import { useAnnouncement } from '@/state/useAnnouncement';
 import { useScorer } from '@/state/useScores';
 import { SPACING } from '@/theme/metrics';
 import { createStyles } from '@/theme/theme';
@@ -32,7 +33,6 @@ export function SelectionCard({ place, spot, score, onClose }: SelectionCardProp
   const localizer = useLocalizer();
   const { t } = localizer;
   const navigation = useNavigation();
-  const { system } = useServices();
   const bestHours = useScorer().getBestHours(place, score.nightDate);
   const name = describePlaceName(localizer, place);
   const facts = spot
@@ -40,7 +40,7 @@ export function SelectionCard({ place, spot, score, onClose }: SelectionCardProp
     : (describeBestHours(localizer, bestHours, place.timeZone) ?? describePlaceKind(localizer, place));
   const announcement = joinSpoken(name, describeScore(localizer, score));
 
-  useEffect(() => system.announce(announcement), [system, announcement]);
+  useAnnouncement(announcement);
 
   const summary = (
     <>

@@ -6,7 +6,7 @@ import { Panel } from '@/components/Panel';
 import { TextField } from '@/components/TextField';
 import { type CoordinateProblem, parseCoordinates } from '@/domain/geo/parseCoordinates';
 import type { Coordinates } from '@/domain/place';
-import { useLocalizer, useServices } from '@/state/RuntimeContext';
+import { useLocalizer } from '@/state/RuntimeContext';
 import { SPACING } from '@/theme/metrics';
 
 interface CoordinateFormProps {
@@ -17,14 +17,12 @@ interface CoordinateFormProps {
 
 export function CoordinateForm({ text, onChangeText, onSubmit }: CoordinateFormProps): ReactElement {
   const { t, language } = useLocalizer();
-  const { system } = useServices();
   const [problem, setProblem] = useState<CoordinateProblem | null>(null);
 
   function submit(): void {
     const result = parseCoordinates(text, language);
     if ('coordinates' in result) return onSubmit(result.coordinates);
     setProblem(result.problem);
-    system.announce(t(`saved.coordinates.problem.${result.problem}`));
   }
 
   return (

@@ -83,7 +83,7 @@ export function ChartControls({
   const { t } = useLocalizer();
   return (
     <View style={styles.row}>
-      {motion.access === 'granted' && (
+      {motion.hasSensors && (
         <RoundButton
           icon={motion.isFollowing ? 'compass' : 'compass-outline'}
           label={t('skyChart.follow')}

@@ -16,7 +16,8 @@ export function ChartHeader({ onOpenList }: { onOpenList(): void }): ReactElemen
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.header, { paddingTop: insets.top }]}>
+    // On Android a touch passes through a view without a background to the chart's gestures.
+    <View style={[styles.header, { paddingTop: insets.top, backgroundColor: `${background}01` }]}>
       <LinearGradient
         colors={[`${background}E6`, `${background}A6`, `${background}00`]}
         style={styles.scrim}

@@ -5,14 +5,13 @@ import { Chip } from '@/components/Chip';
 import { IconButton } from '@/components/IconButton';
 import { Slider } from '@/components/Slider';
 import { Text } from '@/components/Text';
-import { useFailureToast } from '@/components/Toast';
 import { getSkyCatalog } from '@/data/sky/skyCatalog';
 import type { Place } from '@/domain/place';
 import { findBestTimeMs, getScrubWindow, TIME_STEP_MS } from '@/domain/skyChart/chartTime';
 import { type ChartTarget, isAboveHorizon } from '@/domain/skyChart/targetList';
 import { describePlaceName } from '@/i18n/placeText';
 import { describeTargetName } from '@/i18n/skyText';
-import { useLocalizer, useServices } from '@/state/RuntimeContext';
+import { useLocalizer } from '@/state/RuntimeContext';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { createStyles } from '@/theme/theme';
 
@@ -36,11 +35,11 @@ interface ChartPanelProps {
 
 /** With a target the gestures need no hint, but a chart that cannot follow the phone always says why. */
 function getStatus(
-  { access, isFollowing }: Motion,
+  { hasSensors, isFollowing }: Motion,
   hasTarget: boolean,
-): 'denied' | 'unavailable' | 'following' | 'manual' | null {
-  if (access !== 'granted') return access;
-  if (hasTarget) return null;
+): 'unavailable' | 'following' | 'manual' | null {
+  if (hasSensors === false) return 'unavailable';
+  if (hasSensors === null || hasTarget) return null;
   return isFollowing ? 'following' : 'manual';
 }
 
@@ -58,8 +57,6 @@ export function ChartPanel({
   const styles = useStyles();
   const localizer = useLocalizer();
   const { t, formatTime, formatDate } = localizer;
-  const { system } = useServices();
-  const reportFailure = useFailureToast();
   const { night, timeMs, selectTime } = time;
   const { startMs, endMs } = getScrubWindow(night);
   const timeText = formatTime(timeMs, place.timeZone);
@@ -123,9 +120,6 @@ export function ChartPanel({
         </Text>
       )}
       <View style={styles.chips}>
-        {status === 'denied' && (
-          <Chip label={t('common.openSystemSettings')} onPress={() => reportFailure(system.openSettings())} />
-        )}
         {bestTimeMs !== null && (
           <Chip
             isHighlighted

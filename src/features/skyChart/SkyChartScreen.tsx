@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 
 import { PlaceLoader } from '@/components/screen/PlaceLoader';
 import { NightVisionScope } from '@/components/screen/ThemeProvider';
@@ -6,9 +6,7 @@ import type { RootScreenProps } from '@/navigation/routes';
 
 import { SkyChart } from './SkyChart';
 
-export function SkyChartScreen({ route: { params }, navigation }: RootScreenProps<'SkyChart'>): ReactElement {
-  // A drag moves the sky, so on iOS only a swipe from the edge goes back.
-  useEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
+export function SkyChartScreen({ route: { params } }: RootScreenProps<'SkyChart'>): ReactElement {
   return (
     <NightVisionScope isEnabled={params.isNightVision ?? false}>
       <PlaceLoader placeId={params.placeId}>

@@ -21,6 +21,7 @@ import {
 import type { Localizer } from '@/i18n/localizer';
 import { describeTargetName } from '@/i18n/skyText';
 import { useLocalizer } from '@/state/RuntimeContext';
+import { useAnnouncement } from '@/state/useAnnouncement';
 
 import { describePosition } from './chartText';
 
@@ -68,6 +69,8 @@ export function TargetSheet({ place, night, timeMs, onSelect, onClose }: TargetS
     words.length > 0 ? words.every((word) => row.searchText.includes(word)) : row.category === category,
   );
 
+  useAnnouncement(matchingRows.length === 0 && t('skyChart.list.noResults', { query }));
+
   return (
     <Sheet title={t('skyChart.list.title', { time: formatTime(timeMs, place.timeZone) })} onClose={onClose}>
       <SearchField label={t('skyChart.list.search')} value={query} onChangeText={setQuery} />
@@ -80,11 +83,7 @@ export function TargetSheet({ place, night, timeMs, onSelect, onClose }: TargetS
           onChange={setCategory}
         />
       )}
-      {matchingRows.length === 0 && (
-        <Text tone="textMuted" role="alert">
-          {t('skyChart.list.noResults', { query })}
-        </Text>
-      )}
+      {matchingRows.length === 0 && <Text tone="textMuted">{t('skyChart.list.noResults', { query })}</Text>}
       <View style={styles.list}>
         {matchingRows.map((row) => (
           <ListRow

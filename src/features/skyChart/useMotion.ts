@@ -1,17 +1,16 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import type { Place } from '@/domain/place';
 import { getDeclinationDegrees } from '@/domain/skyChart/declination';
 import { addHeading } from '@/domain/skyChart/orientation';
-import type { MotionAccess } from '@/services/motion';
 import { useEnvironment, useServices } from '@/state/RuntimeContext';
 
 import type { ChartController } from './chartController';
 
 export interface Motion {
   /** Null until the system has answered. */
-  access: MotionAccess | null;
+  hasSensors: boolean | null;
   isFollowing: boolean;
   toggleFollowing(): void;
 }
@@ -20,16 +19,13 @@ export interface Motion {
 export function useMotion(controller: ChartController, { lat, lon }: Place): Motion {
   const { motion, clock } = useServices();
   const isForeground = useEnvironment((state) => state.isForeground);
-  const [access, setAccess] = useState<MotionAccess | null>(null);
+  const [hasSensors, setHasSensors] = useState<boolean | null>(null);
   const [isEnabled, setIsEnabled] = useState(true);
-  const isFollowing = isEnabled && access === 'granted';
+  const isFollowing = isEnabled && hasSensors === true;
 
-  useFocusEffect(
-    useCallback(() => {
-      // Repeated on each return, because the user may have changed the system settings.
-      if (isForeground) motion.requestAccess().then(setAccess, () => setAccess('unavailable'));
-    }, [motion, isForeground]),
-  );
+  useEffect(() => {
+    motion.hasSensors().then(setHasSensors, () => setHasSensors(false));
+  }, [motion]);
 
   useFocusEffect(
     useCallback(() => {
@@ -45,5 +41,5 @@ export function useMotion(controller: ChartController, { lat, lon }: Place): Mot
     }, [motion, clock, controller, lat, lon, isFollowing, isForeground]),
   );
 
-  return { access, isFollowing, toggleFollowing: () => setIsEnabled(!isEnabled) };
+  return { hasSensors, isFollowing, toggleFollowing: () => setIsEnabled(!isEnabled) };
 }

@@ -67,6 +67,7 @@ export function NightDial({
       index={index}
       count={nightDates.length}
       onChange={onChange}
+      onAccessibilityTap={onOpen}
     >
       <GestureDetector gesture={Gesture.Race(pan, tap)} touchAction="pan-y">
         <View collapsable={false}>

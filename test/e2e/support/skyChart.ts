@@ -1,5 +1,3 @@
-import type { MotionAccess } from '@/services/motion';
-
 import type { AppDriver } from './app';
 
 /** 04:00 at Death Valley on 10 April 2027: no Moon, and the Milky Way's core in the south-southeast. */
@@ -10,16 +8,12 @@ export async function waitForChart(app: AppDriver): Promise<void> {
   await app.page.locator('[data-testid="constellation-lines"][d*="L"]').waitFor({ state: 'attached' });
 }
 
-/** Opens `path` on a phone whose motion sensors answer with `access`. */
-export async function restartWithSensors(
-  app: AppDriver,
-  path: string,
-  access: MotionAccess = 'granted',
-): Promise<void> {
-  await app.page.addInitScript((initialAccess) => (globalThis.motionAccess = initialAccess), access);
+/** Opens `path` on a phone that has motion sensors. */
+export async function restartWithSensors(app: AppDriver, path: string): Promise<void> {
+  await app.page.addInitScript(() => (globalThis.hasMotionSensors = true));
   await app.restart(path);
   await waitForChart(app);
-  if (access === 'granted') await app.page.getByRole('switch', { name: 'Follow the phone' }).waitFor();
+  await app.page.getByRole('switch', { name: 'Follow the phone' }).waitFor();
 }
 
 /** The azimuth is magnetic, as a sensor reports it. */

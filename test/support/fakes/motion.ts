@@ -1,6 +1,6 @@
 import type { HorizontalPosition } from '@/domain/sky/coordinates';
 import { createLevelOrientation, type Orientation } from '@/domain/skyChart/orientation';
-import type { MotionAccess, MotionService } from '@/services/motion';
+import type { MotionService } from '@/services/motion';
 
 interface FakeMotion extends MotionService {
   /** Reports a position relative to magnetic north. */
@@ -8,10 +8,10 @@ interface FakeMotion extends MotionService {
   isRunning(): boolean;
 }
 
-export function createFakeMotion(access: MotionAccess = 'unavailable'): FakeMotion {
+export function createFakeMotion(hasSensors = false): FakeMotion {
   const listeners = new Set<(orientation: Orientation) => void>();
   return {
-    requestAccess: jest.fn(async () => access),
+    hasSensors: async () => hasSensors,
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

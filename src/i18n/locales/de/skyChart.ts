@@ -23,7 +23,6 @@ export const skyChart: Translation<typeof en.skyChart> = {
     manual: 'Ziehe, um dich umzusehen. Tippe auf einen Namen, um das Objekt zu finden.',
     unavailable:
       'Dieses Handy hat keine Bewegungssensoren, daher steht die Karte still. Ziehe, um dich umzusehen.',
-    denied: 'Der Zugriff auf Bewegungsdaten ist aus, daher steht die Karte still. Ziehe, um dich umzusehen.',
     daytime: 'Die Sonne überstrahlt diese Sterne. Schau nie direkt hinein.',
   },
   guidance: {

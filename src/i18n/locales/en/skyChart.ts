@@ -24,7 +24,6 @@ export const skyChart = {
     following: 'Point the back of the phone at the sky. If the stars don’t line up, drag sideways.',
     manual: 'Drag to look around. Tap a name to find it.',
     unavailable: 'This phone has no motion sensors, so the chart stays still. Drag to look around.',
-    denied: 'Motion access is off, so the chart stays still. Drag to look around.',
     daytime: 'The Sun is up and hides these stars. Never look straight at it.',
   },
   // How to move the phone towards the target. Shown and spoken; `count` is a multiple of 5.

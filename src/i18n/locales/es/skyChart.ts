@@ -24,8 +24,6 @@ export const skyChart: Translation<typeof en.skyChart> = {
     manual: 'Arrastra para mirar alrededor. Toca un nombre para localizarlo.',
     unavailable:
       'Este teléfono no tiene sensores de movimiento, así que la carta no se mueve. Arrastra para mirar alrededor.',
-    denied:
-      'El acceso al movimiento está desactivado, así que la carta no se mueve. Arrastra para mirar alrededor.',
     daytime: 'Es de día y el Sol oculta estas estrellas. Nunca lo mires directamente.',
   },
   guidance: {

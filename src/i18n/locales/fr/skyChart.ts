@@ -25,7 +25,6 @@ export const skyChart: Translation<typeof en.skyChart> = {
     manual: 'Faites glisser pour explorer. Touchez un nom pour trouver l’astre.',
     unavailable:
       'Ce téléphone n’a pas de capteurs de mouvement\u00a0: la carte reste fixe. Faites glisser pour explorer.',
-    denied: 'L’accès aux mouvements est désactivé\u00a0: la carte reste fixe. Faites glisser pour explorer.',
     daytime: 'Le Soleil est levé et masque ces étoiles. Ne le regardez jamais directement.',
   },
   guidance: {
