@@ -3,7 +3,7 @@ import { runInNewContext } from 'node:vm';
 import * as components from '@expo/ui/swift-ui';
 import * as modifiers from '@expo/ui/swift-ui/modifiers';
 import { render } from '@testing-library/react-native';
-import type { WidgetFamily } from 'expo-widgets';
+import type { WidgetEnvironment, WidgetFamily } from 'expo-widgets';
 import { jsx, jsxs } from 'react/jsx-runtime';
 
 import { NIGHT_VISION_PALETTE } from '@/theme/palettes';
@@ -16,6 +16,7 @@ const HOME_FAMILIES = ['systemSmall', 'systemMedium'] as const;
 const DETAILED_FAMILIES = [...HOME_FAMILIES, 'accessoryRectangular'] as const;
 const TEXT_FAMILIES = [...DETAILED_FAMILIES, 'accessoryInline'] as const;
 const FAMILIES = [...TEXT_FAMILIES, 'accessoryCircular'] as const;
+const IOS_17_ENVIRONMENT = { widgetContentMargins: { top: 16, bottom: 16, leading: 16, trailing: 16 } };
 
 let models: WidgetModels;
 
@@ -24,10 +25,14 @@ beforeAll(async () => {
 });
 
 /** Evaluates the layout string as the extension does: in a context that has only @expo/ui and the JSX runtime. */
-function renderWidget(model: WidgetModel | undefined, widgetFamily: WidgetFamily) {
+function renderWidget(
+  model: WidgetModel | undefined,
+  widgetFamily: WidgetFamily,
+  environment: Partial<WidgetEnvironment> = IOS_17_ENVIRONMENT,
+) {
   const globals = { ...components, ...modifiers, _jsx: jsx, _jsxs: jsxs, _jsxDEV: jsxs, _jsxFileName: '' };
   const layout = runInNewContext(`(${String(IosWidget)})`, globals);
-  const { root, toJSON } = render(layout({ model }, { widgetFamily }));
+  const { root, toJSON } = render(layout({ model }, { ...environment, widgetFamily }));
   const texts = root
     .findAll(({ type, props }) => typeof type === 'string' && props.text)
     .map(({ props }) => props.text);
@@ -90,6 +95,24 @@ it.each(HOME_FAMILIES)('%s uses only the night-vision palette in night vision', 
 
   expect(colors).toContain(NIGHT_VISION_PALETTE.text);
   expect(listColors(NIGHT_VISION_PALETTE)).toEqual(expect.arrayContaining(colors));
+});
+
+it.each(HOME_FAMILIES)('%s adds its own margins and background on iOS 16', (family) => {
+  expect(renderWidget(models.clear, family, {}).modifiers).toEqual(
+    expect.arrayContaining([
+      modifiers.padding({ all: 16 }),
+      modifiers.background(models.clear.colors.background),
+    ]),
+  );
+});
+
+it.each([
+  ['systemSmall', 'iOS 17', IOS_17_ENVIRONMENT],
+  ['accessoryRectangular', 'iOS 16', {}],
+] as const)('%s adds no margins on %s', (family, _version, environment) => {
+  expect(renderWidget(models.clear, family, environment).modifiers).not.toContainEqual(
+    expect.objectContaining({ $type: 'padding' }),
+  );
 });
 
 it('marks an old forecast with a clock where its age does not fit', () => {

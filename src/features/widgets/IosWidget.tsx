@@ -2,6 +2,7 @@ import { Capsule, Gauge, HStack, Image, Spacer, Text, VStack, ZStack } from '@ex
 import {
   accessibilityElement,
   accessibilityLabel,
+  background,
   containerBackground,
   font,
   foregroundStyle,
@@ -10,6 +11,7 @@ import {
   kerning,
   lineLimit,
   minimumScaleFactor,
+  padding,
   textCase,
   tint,
   widgetURL,
@@ -183,10 +185,17 @@ export function IosWidget(props: { model?: WidgetModel }, environment: WidgetEnv
     );
   }
 
+  // iOS 16 reports no widgetContentMargins, applies no margins and ignores containerBackground.
+  const ios16Modifiers =
+    isOnLockScreen || environment.widgetContentMargins
+      ? []
+      : [padding({ all: 16 }), frame({ maxHeight: Infinity }), background(colors.background)];
+
   return (
     <ZStack
       modifiers={[
         frame({ maxWidth: Infinity, alignment: family === 'accessoryCircular' ? 'center' : 'leading' }),
+        ...ios16Modifiers,
         accessibilityElement('ignore'),
         accessibilityLabel(model.spokenSummary),
         widgetURL(model.url),
