@@ -6,6 +6,7 @@ import {
 } from 'react-native-watch-connectivity';
 
 import type { Snapshot } from '@/domain/snapshot/schema';
+import { MINUTE_MS } from '@/domain/time/units';
 import { captureSnapshot, savePlaces } from '@test/support/snapshot';
 import { openTestRuntime } from '@test/support/testRuntime';
 
@@ -18,12 +19,15 @@ jest.mock('react-native-watch-connectivity', () => ({
 }));
 
 let snapshot: Snapshot;
+let laterSnapshot: Snapshot;
 
 beforeAll(async () => {
   const runtime = await openTestRuntime();
   await savePlaces(runtime, ['us-deva']);
   await runtime.settings.update({ nightVision: 'auto' });
   snapshot = await captureSnapshot(runtime);
+  runtime.world.nowMs += MINUTE_MS;
+  laterSnapshot = await captureSnapshot(runtime);
 });
 
 afterEach(() => {
@@ -31,24 +35,44 @@ afterEach(() => {
   jest.clearAllMocks();
 });
 
-function publish(platform: 'ios' | 'android', isInstalled: boolean) {
+function publish(platform: 'ios' | 'android', isInstalled: boolean, published = snapshot) {
   jest.replaceProperty(Platform, 'OS', platform);
   jest.mocked(getIsWatchAppInstalled).mockResolvedValue(isInstalled);
-  return createDeviceWatch().publish(snapshot);
+  return createDeviceWatch().publish(published);
+}
+
+function getLastContext() {
+  return jest.mocked(updateApplicationContext).mock.lastCall![0];
 }
 
 it("sends the version and the home place's outlook", async () => {
   await publish('ios', true);
 
-  expect(updateApplicationContext).toHaveBeenCalledWith({ version: 1, home: JSON.stringify(snapshot.home) });
+  const { version, home } = getLastContext();
+  const [firstEntry, ...laterEntries] = snapshot.home.timeline;
+  expect(version).toBe(1);
+  expect(JSON.parse(home as string)).toEqual({
+    ...snapshot.home,
+    timeline: [{ ...firstEntry, startMs: 0 }, ...laterEntries],
+  });
+});
+
+it('changes only builtAtMs when the outlook is unchanged', async () => {
+  await publish('ios', true);
+  const firstContext = getLastContext();
+
+  await publish('ios', true, laterSnapshot);
+
+  expect(getLastContext()).toEqual({
+    ...firstContext,
+    builtAtMs: Number(firstContext.builtAtMs) + MINUTE_MS,
+  });
 });
 
 it('sends less than 32 KB', async () => {
   await publish('ios', true);
 
-  expect(Buffer.byteLength(JSON.stringify(jest.mocked(updateApplicationContext).mock.lastCall))).toBeLessThan(
-    32_000,
-  );
+  expect(Buffer.byteLength(JSON.stringify(getLastContext()))).toBeLessThan(32_000);
 });
 
 it('holds the snapshot back until the watch app is installed', async () => {
