@@ -17,6 +17,7 @@ const ANDROID_WIDGETS: WithAndroidWidgetsParams = {
       name: WIDGET_NAME,
       label: '@string/widget_name',
       description: '@string/widget_description',
+      previewImage: './targets/android-widget/preview.xml',
       minWidth: '140dp',
       minHeight: '110dp',
       targetCellWidth: 4,

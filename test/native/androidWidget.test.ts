@@ -5,6 +5,7 @@ import { AndroidConfig } from 'expo/config-plugins';
 
 import { LANGUAGES } from '@/domain/language';
 import { TRANSLATIONS } from '@/i18n/resources';
+import { DEFAULT_PALETTE } from '@/theme/palettes';
 
 import { PREBUILD_DIRECTORY, readPrebuildFile } from './output';
 
@@ -44,6 +45,18 @@ it('redraws the widget every half hour', () => {
   expect(readPrebuildFile(`${MAIN_DIRECTORY}/res/xml/widgetprovider_bestsky.xml`)).toContain(
     'android:updatePeriodMillis="1800000"',
   );
+});
+
+it('gives the picker a preview image', () => {
+  expect(readPrebuildFile(`${MAIN_DIRECTORY}/res/xml/widgetprovider_bestsky.xml`)).toContain(
+    'android:previewImage="@drawable/bestsky_preview"',
+  );
+});
+
+it("draws the preview in the app's palette", () => {
+  const colors = readPrebuildFile(`${MAIN_DIRECTORY}/res/drawable/bestsky_preview.xml`).match(/#\w+/g)!;
+
+  expect(Object.values(DEFAULT_PALETTE)).toEqual(expect.arrayContaining(colors));
 });
 
 it("ships the widget's fonts", () => {
