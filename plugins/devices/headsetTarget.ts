@@ -25,6 +25,7 @@ export function addHeadsetTarget(project: XcodeProject, config: ExpoConfig): PBX
     GENERATE_INFOPLIST_FILE: 'YES',
     INFOPLIST_FILE: '../targets/headset/Info.plist',
     INFOPLIST_KEY_CFBundleDisplayName: config.name,
+    LD_RUNPATH_SEARCH_PATHS: '$(inherited) @executable_path/Frameworks',
     MARKETING_VERSION: config.version,
     PRODUCT_BUNDLE_IDENTIFIER: `${config.ios?.bundleIdentifier}.headset`,
     PRODUCT_NAME: '$(TARGET_NAME)',

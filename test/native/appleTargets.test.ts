@@ -157,6 +157,19 @@ it.each(['DusklineWatch', 'DusklineComplication', 'DusklineHeadset'])(
   },
 );
 
+// quicktype capitalizes acronyms, so the JSON key `startMs` becomes the property `startMS`.
+it.each(['DusklineWatch', 'DusklineComplication', 'DusklineHeadset'])(
+  'uses the Swift name of each renamed JSON key in %s',
+  (name) => {
+    const sources = readSwiftSources(name);
+    const renamedKeys = [...sources.matchAll(/case (\w+) = "(?!\1")(\w+)"/g)].map((match) => match[2]!);
+    const identifiers = new Set(sources.replaceAll(/"\w+"|\/\/.*/g, '').match(/\w+/g));
+
+    expect(renamedKeys).not.toEqual([]);
+    expect(renamedKeys.filter((key) => identifiers.has(key))).toEqual([]);
+  },
+);
+
 it.each(['Duskline', 'ExpoWidgetsTarget', 'DusklineWatch', 'DusklineComplication'])(
   'gives %s the app group and no other entitlement',
   (name) => {
