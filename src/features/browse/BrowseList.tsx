@@ -36,13 +36,14 @@ export function BrowseList<Item>({
 }: BrowseListProps<Item>): ReactElement {
   const { isNightVision } = useTheme();
   const bottomInset = useBottomInset();
+  // FlashList does not render a row again when only its index changes, so each new order needs a new function.
   const renderItem = useCallback(
     ({ item, index }: { item: Item; index: number }) => (
       <PanelListItem index={index} count={items.length}>
         {renderRow(item)}
       </PanelListItem>
     ),
-    [items.length, renderRow],
+    [items, renderRow],
   );
 
   function handleTouch(): boolean {
