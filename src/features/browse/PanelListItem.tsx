@@ -16,8 +16,8 @@ export function PanelListItem({ index, count, children }: PanelListItemProps): R
   const styles = useStyles();
   return (
     <View style={[styles.item, index === 0 && styles.first, index === count - 1 && styles.last]}>
-      {index > 0 && <Divider />}
       {children}
+      {index < count - 1 && <Divider />}
     </View>
   );
 }
@@ -28,7 +28,10 @@ const useStyles = createStyles(({ colors }) => ({
     borderLeftWidth: 1,
     borderRightWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.panel,
+    // Opaque rows that overlap hide the gap left by FlashList, which ignores height changes of one point.
+    backgroundColor: colors.surface,
+    paddingBottom: 1,
+    marginBottom: -1,
   },
   first: {
     paddingTop: SPACING.xs,
