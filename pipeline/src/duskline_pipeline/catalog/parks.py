@@ -14,6 +14,8 @@ from duskline_pipeline.paths import Paths
 US_PARK_PROMINENCE = 1_000_000
 WELL_KNOWN_PARK_PROMINENCE = 200_000
 PARK_PROMINENCE = 30_000
+# Guadalupe Mountains keeps Mountain time, although it lies in the legal Central zone.
+OBSERVED_TIME_ZONES = {"us-gumo": "America/Denver"}
 
 
 def load_park_rows(paths: Paths, geography: Geography) -> tuple[list[ParkRow], list[Rejection]]:
@@ -58,7 +60,7 @@ def convert_park_row(row: ParkRow, geography: Geography) -> Place:
         country_code=row.country_code,
         lat=row.lat,
         lon=row.lon,
-        time_zone=find_time_zone(row.lat, row.lon),
+        time_zone=OBSERVED_TIME_ZONES.get(row.id) or find_time_zone(row.lat, row.lon),
         elevation_m=round(lookup_altitude(row.lat, row.lon)),
         prominence=_get_prominence(row),
         region_code=get_region_code(row.country_code, abbreviation),
