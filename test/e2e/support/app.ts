@@ -12,7 +12,7 @@ export const TROMSO = { lat: 69.649, lon: 18.955 };
 /** 14:00 in Nevada on Friday 9 April 2027, three days after a new Moon. */
 export const DEFAULT_NOW = '2027-04-09T21:00:00Z';
 
-/** React Navigation covers a screen with `display: none`, and an inactive tab with a negative z-index. */
+/** React Navigation keeps an inactive tab visible, behind the active one with a negative z-index. */
 const VISIBLE_SELECTOR = ':visible:not([style*="z-index: -1"] *)';
 const API_PATH_PATTERN = /^\/(forecasts?|alerts|aurora|parks\/\w+)$/;
 
