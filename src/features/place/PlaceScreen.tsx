@@ -98,7 +98,7 @@ function PlaceContent({ place, params }: { place: Place; params: RootStackParams
           />
         </View>
         <TripNotice place={place} nightDate={nightDate} onShowNight={selectNight} />
-      </View>{' '}
+      </View>
       <SegmentedControl<Tab>
         purpose="tabs"
         label={t('place.tabs.label')}

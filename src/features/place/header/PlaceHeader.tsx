@@ -71,7 +71,6 @@ function BestNightChips({
 
   return (
     <>
-      {' '}
       {renderChip(outlook.best, 'bestNight')}
       {outlook.bestMoon && renderChip(outlook.bestMoon, 'bestMoonNight')}
     </>
