@@ -1,12 +1,12 @@
 import { RADIANS_PER_DEGREE } from '@/domain/geo/angle';
 import { computeBearingDegrees, computeDistanceKm } from '@/domain/geo/distance';
 import type { Coordinates } from '@/domain/place';
+import { DARK_LAND_GLOW_MAG } from '@/domain/scoring/skyBrightness';
 
 import { convertMagToStep, convertStepToMag } from './glowScale';
 import { locateCell, type GridLayout, type TiledGrid } from './tiledGrid';
 
-const DARK_LAND_MIN_MAG = 21.5;
-const MAX_DARK_STEP = convertMagToStep(DARK_LAND_MIN_MAG);
+const MAX_DARK_STEP = convertMagToStep(DARK_LAND_GLOW_MAG);
 
 export interface DarkLand extends Coordinates {
   glowMag: number;
