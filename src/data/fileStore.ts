@@ -43,10 +43,10 @@ export async function discardFiles(files: FileStore, paths: FilePath[]): Promise
   for (const path of paths) await files.deleteFile(path).catch(() => undefined);
 }
 
+export async function listPaths(files: FileStore, directory: FilePath): Promise<FilePath[]> {
+  return (await files.listNames(directory)).map((name): FilePath => `${directory}/${name}`);
+}
+
 export async function emptyDirectory(files: FileStore, directory: FilePath): Promise<void> {
-  const names = await files.listNames(directory).catch(() => []);
-  await discardFiles(
-    files,
-    names.map((name): FilePath => `${directory}/${name}`),
-  );
+  await discardFiles(files, await listPaths(files, directory).catch(() => []));
 }

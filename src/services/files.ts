@@ -5,11 +5,11 @@ import { shareAsync } from 'expo-sharing';
 import type { FilePath, FileStore } from '@/data/fileStore';
 
 export interface FilesService extends FileStore {
-  /** Moves a temporary file that a picker or the image manipulator created to `path`. */
-  importFile(temporaryUri: string, path: FilePath): Promise<void>;
+  /** Moves the temporary file of a picker or the image manipulator to `path`. A user's own document is copied. */
+  importFile(uri: string, path: FilePath): Promise<void>;
   /** An absolute URI for display. It is valid for this launch only, so it must not be stored. */
   getUri(path: FilePath): Promise<string>;
-  /** Opens the system's file picker. Resolves to the URI of a temporary copy, or null when cancelled. */
+  /** Opens the system's file picker. Resolves to a URI for `importFile`, or null when cancelled. */
   pickFile(): Promise<string | null>;
   /** Opens the share sheet, which does not report whether the user kept the file. */
   shareZip(path: FilePath): Promise<void>;
@@ -25,10 +25,22 @@ function resolvePath(path: FilePath): [Directory, ...string[]] {
 
 const getFile = (path: FilePath): File => new File(...resolvePath(path));
 
-async function moveFile(source: File, path: FilePath): Promise<void> {
+function prepareDestination(path: FilePath): File {
   const destination = getFile(path);
   destination.parentDirectory.create({ intermediates: true, idempotent: true });
-  await source.move(destination, { overwrite: true });
+  return destination;
+}
+
+async function moveFile(source: File, path: FilePath): Promise<void> {
+  await source.move(prepareDestination(path), { overwrite: true });
+}
+
+async function copyDocument(source: File, path: FilePath): Promise<void> {
+  const destination = prepareDestination(path);
+  await source.copy(destination, { overwrite: true });
+  // `copy` resolves with an empty file when a cloud provider streams the document through a pipe.
+  if (destination.size < source.size)
+    throw new Error(`The copy has ${destination.size} of the document's ${source.size} bytes`);
 }
 
 export function createDeviceFiles(): FilesService {
@@ -49,7 +61,8 @@ export function createDeviceFiles(): FilesService {
 
     async listNames(path) {
       const directory = new Directory(...resolvePath(path));
-      return directory.exists ? directory.list().map(({ name }) => name) : [];
+      // `list` would create a native object for each of thousands of photos.
+      return directory.exists ? (directory.info().files ?? []) : [];
     },
 
     async readFile(path, task) {
@@ -89,13 +102,15 @@ export function createDeviceFiles(): FilesService {
     },
 
     moveFile: (sourcePath, path) => moveFile(getFile(sourcePath), path),
-    importFile: (temporaryUri, path) => moveFile(new File(temporaryUri), path),
+    // Android's file picker returns the original as a content URI, which a move would delete.
+    importFile: (uri, path) => (uri.startsWith('content:') ? copyDocument : moveFile)(new File(uri), path),
     getFreeBytes: async () => Paths.availableDiskSpace,
     getUri: async (path) => getFile(path).uri,
 
     async pickFile() {
       // No type filter: storage providers label zip files with several different MIME types.
-      const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
+      // The picker's own copy would run on the main thread, and freeze the app for a backup of gigabytes.
+      const { assets } = await getDocumentAsync({ copyToCacheDirectory: false });
       return assets?.[0]?.uri ?? null;
     },
 

@@ -151,6 +151,21 @@ test('changes that cannot be stored can be left after a confirmation', async ({ 
   await expect(app.getByText(EMPTY_TITLE)).toBeVisible();
 });
 
+test('leaving while photos are being added asks first', async ({ app, page }) => {
+  await app.open({ path: '/journal' });
+  await getButton(app, 'Add an entry').click();
+  await page.evaluate(async () => {
+    (await duskline.loadRuntime()).services.photos.pickPhotos = () => new Promise(() => undefined);
+  });
+  await getButton(app, 'Add photos').click();
+
+  await getButton(app, 'Back').click();
+  await expect(app.getByText(/Photos are still being added/)).toBeVisible();
+  await getButton(app, 'Leave anyway').click();
+
+  await expect(app.getByText(EMPTY_TITLE)).toBeVisible();
+});
+
 test('a file that is not an image is refused', async ({ app }) => {
   await app.open({ path: '/journal/entry' });
 

@@ -14,7 +14,7 @@ import { Icon } from '../Icon';
 import { Panel } from '../Panel';
 import { PlaceScoreRow } from '../score/PlaceScoreRow';
 import { Text } from '../Text';
-import { TripNotice } from './TripNotice';
+import { TripCardFooter } from './TripCardFooter';
 import { describeOutlook, describeTripHeading } from './tripText';
 
 const MAX_CARD_COUNT = 3;
@@ -35,7 +35,7 @@ function TripCard({ place, trip }: Pick<SavedTrip, 'place' | 'trip'>): ReactElem
         accessory={<Icon name="chevron-forward" tone="accent" />}
         onPress={() => navigation.navigate('Night', { placeId: place.id, nightDate })}
       />
-      <TripNotice place={place} trip={trip} />
+      <TripCardFooter place={place} trip={trip} />
     </Panel>
   );
 }

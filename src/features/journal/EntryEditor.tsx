@@ -19,6 +19,9 @@ import { NightFields } from './NightFields';
 import { PhotoGrid } from './PhotoGrid';
 import { useEditorExit } from './useEditorExit';
 
+/** Fits between the header and the keyboard of a small phone. */
+const MAX_NOTES_HEIGHT = 280;
+
 export function EntryEditor({ source }: { source: EditorSource }): ReactElement {
   const runtime = useRuntime();
   const { t, formatNumber } = useLocalizer();
@@ -101,7 +104,7 @@ export function EntryEditor({ source }: { source: EditorSource }): ReactElement 
           onChangeText={(notes) => session.update({ notes })}
           hint={t('journal.editor.noteLength', lengths)}
           error={problem === 'notesTooLong' || hasTriedToSave ? problemText : null}
-          style={styles.notes}
+          style={[styles.notes, isLargeText && styles.tallNotes]}
         />
       </View>
       <PhotoGrid session={session} />
@@ -135,7 +138,6 @@ export function EntryEditor({ source }: { source: EditorSource }): ReactElement 
       {leavePrompt && (
         <ConfirmSheet
           title={t('journal.leave.title')}
-          message={t('journal.leave.message')}
           confirmLabel={t('journal.leave.confirm')}
           {...leavePrompt}
         />
@@ -147,6 +149,7 @@ export function EntryEditor({ source }: { source: EditorSource }): ReactElement 
 const styles = StyleSheet.create({
   save: { minHeight: MIN_TOUCH_SIZE, marginVertical: SPACING.xs, marginRight: SPACING.md },
   storageNotice: { paddingHorizontal: SCREEN_PADDING, paddingVertical: SPACING.xs },
-  notes: { minHeight: 168, maxHeight: 280 },
+  notes: { minHeight: 168, maxHeight: MAX_NOTES_HEIGHT },
+  tallNotes: { minHeight: MAX_NOTES_HEIGHT },
   delete: { marginTop: SPACING.md },
 });

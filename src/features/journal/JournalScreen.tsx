@@ -95,6 +95,6 @@ export function JournalScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  empty: { paddingTop: SPACING.xl },
+  empty: { flexGrow: 1, justifyContent: 'center' },
   heading: { paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.xs, gap: SPACING.md },
 });

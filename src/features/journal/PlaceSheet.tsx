@@ -5,10 +5,9 @@ import { RowPanel } from '@/components/Panel';
 import { PLACE_ICONS, PlaceSearchResults } from '@/components/PlaceSearchResults';
 import { Sheet } from '@/components/Sheet';
 import { SearchField } from '@/components/TextField';
-import { splitWords } from '@/data/catalog/searchText';
-import { toSearchText } from '@/data/journal/records';
 import type { Place } from '@/domain/place';
 import { describePlaceKind, describePlaceName } from '@/i18n/placeText';
+import { createPlaceNameFilter } from '@/state/placeNameFilter';
 import { useLocalizer } from '@/state/RuntimeContext';
 import { useOrigin, useSavedPlaces } from '@/state/usePlaces';
 
@@ -29,12 +28,9 @@ export function PlaceSheet({ onSelect, onClose }: PlaceSheetProps): ReactElement
   const ownPlaces = useSavedPlaces().map(({ place }) => place);
   if (origin && !ownPlaces.some(({ id }) => id === origin.id)) ownPlaces.push(origin);
 
-  const words = splitWords(query);
   const isSearching = query.trim() !== '';
   const suggestions = ownPlaces
-    .filter((place) =>
-      words.every((word) => toSearchText(describePlaceName(localizer, place)).includes(word)),
-    )
+    .filter(createPlaceNameFilter(localizer, query))
     .slice(0, MAX_SUGGESTION_COUNT);
 
   return (

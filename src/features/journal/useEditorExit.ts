@@ -8,27 +8,36 @@ import { isDiskFull } from '@/data/fileStore';
 import type { EditorSession } from '@/state/journal/editorSession';
 import { useServices } from '@/state/RuntimeContext';
 
+interface BlockedExit {
+  action: NavigationAction;
+  cause: 'unstored' | 'addingPhotos';
+}
+
 interface EditorExit {
   isBusy: boolean;
   /** Why the last `finish` failed. */
   failure: 'diskFull' | 'other' | null;
   /** Runs `action`, and closes the editor if it succeeds. */
   finish(action: () => Promise<void>, message?: string): Promise<void>;
-  /** Set while the user is asked whether to leave changes that could not be stored. */
-  leavePrompt: { onConfirm(): void; onCancel(): void } | null;
+  /** Set while the user is asked whether to leave changes that are not stored. */
+  leavePrompt: { message: string; onConfirm(): void; onCancel(): void } | null;
 }
 
-/** The ways out of the editor. Going back keeps the draft, and asks first if the draft could not be stored. */
+/** The ways out of the editor. Going back keeps the draft, and asks first if that would lose a change. */
 export function useEditorExit(session: EditorSession): EditorExit {
   const { t } = useTranslation();
   const { files } = useServices();
   const navigation = useNavigation();
   const showToast = useToast();
   const hasUnstoredChanges = useStore(session.store, (state) => state.draftStatus === 'failed');
+  const isAddingPhotos = useStore(session.store, (state) => state.isAddingPhotos);
   const [status, setStatus] = useState<'idle' | 'busy' | 'finished' | 'diskFull' | 'other'>('idle');
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const [blockedExit, setBlockedExit] = useState<BlockedExit | null>(null);
 
-  usePreventRemove(hasUnstoredChanges, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(hasUnstoredChanges || isAddingPhotos, ({ data }) =>
+    setBlockedExit({ action: data.action, cause: hasUnstoredChanges ? 'unstored' : 'addingPhotos' }),
+  );
+  useEffect(() => session.cancelPhotos, [session]);
 
   // In an effect, so that the guard above has seen the session's final state.
   useEffect(() => {
@@ -57,9 +66,10 @@ export function useEditorExit(session: EditorSession): EditorExit {
       if (message) showToast(message);
       setStatus('finished');
     },
-    leavePrompt: blockedAction && {
-      onConfirm: () => navigation.dispatch(blockedAction),
-      onCancel: () => setBlockedAction(null),
+    leavePrompt: blockedExit && {
+      message: t(`journal.leave.${blockedExit.cause}`),
+      onConfirm: () => navigation.dispatch(blockedExit.action),
+      onCancel: () => setBlockedExit(null),
     },
   };
 }

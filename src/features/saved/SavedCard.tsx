@@ -6,7 +6,7 @@ import { IconButton } from '@/components/IconButton';
 import { Divider, Panel } from '@/components/Panel';
 import { PlaceScoreRow } from '@/components/score/PlaceScoreRow';
 import { Text } from '@/components/Text';
-import { TripNotice } from '@/components/trip/TripNotice';
+import { TripCardFooter } from '@/components/trip/TripCardFooter';
 import { describeOutlook, describeTripHeading } from '@/components/trip/tripText';
 import { DAYS_PER_WEEK } from '@/domain/planning/calendar';
 import { findBestNight } from '@/domain/scoring/bestNight';
@@ -79,7 +79,7 @@ export const SavedCard = memo(function SavedCard({
           onPress={() => onOpenOptions(place.id)}
         />
       </View>
-      {trip && <TripNotice place={place} trip={trip} />}
+      {trip && <TripCardFooter place={place} trip={trip} />}
       <Divider />
       <ReminderRow saved={saved} permission={permission} />
     </Panel>

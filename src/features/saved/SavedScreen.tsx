@@ -78,6 +78,7 @@ function SavedList({ savedPlaces }: { savedPlaces: SavedPlace[] }): ReactElement
             isHighlighted
             icon="add"
             label={t('saved.add')}
+            aria-label={t('saved.addPlace')}
             onPress={() => navigation.navigate('AddSpot')}
           />
         }

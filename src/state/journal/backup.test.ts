@@ -1,3 +1,4 @@
+import { waitFor } from '@testing-library/react-native';
 import fc from 'fast-check';
 
 import { getPhotoPath } from '@/data/journal/photoPaths';
@@ -40,6 +41,24 @@ test('export then import into an empty app restores everything, photos byte for 
 
   expect(await readUserData(target)).toEqual(await readUserData(source));
   expect(summary).toMatchObject({ addedEntryCount: 1, draftCount: 2, photoCount: 2, placeCount: 1 });
+});
+
+test('importing places with reminders asks for notification permission', async () => {
+  const [source, target] = [await openFilledPhone(), await openPhone('b')];
+
+  await importBytes(target, await exportBytes(source));
+
+  await waitFor(async () => expect(await target.services.notifications.getPermission()).toBe('granted'));
+});
+
+test('importing places without reminders asks for no permission', async () => {
+  const [source, target] = [await openPhone('a'), await openPhone('b')];
+  await source.saved.save(await source.getPlace('us-zion'));
+  const getPermission = jest.spyOn(target.services.notifications, 'getPermission');
+
+  await importBytes(target, await exportBytes(source));
+
+  expect(getPermission).not.toHaveBeenCalled();
 });
 
 test('any journal survives export and import', async () => {

@@ -7,9 +7,9 @@ import {
 import { IMPORT_DIRECTORY, importArchive, type ImportSummary } from '@/data/backup/importArchive';
 import type { TransferOptions } from '@/data/backup/progress';
 import { emptyDirectory, type FilePath } from '@/data/fileStore';
-import { formatUtcDate } from '@/domain/time/nightDate';
-import { getUtcOffsetMs } from '@/domain/time/timeZone';
+import { getLocalDate } from '@/domain/time/timeZone';
 
+import { requestNotificationPermission } from '../reminders/permission';
 import type { Runtime } from '../runtime';
 import { JOURNAL_KEYS } from './journal';
 
@@ -20,7 +20,7 @@ export async function exportBackup(
 ): Promise<ExportSummary> {
   const { files, clock, system } = services;
   const nowMs = clock.getNowMs();
-  const localDate = formatUtcDate(nowMs + getUtcOffsetMs(system.getPreferences().timeZone, nowMs));
+  const localDate = getLocalDate(system.getPreferences().timeZone, nowMs);
   // A distinct name, so that saving it does not replace a complete backup of the same day.
   const suffix = options.includesPhotos ? '' : '-no-photos';
   const path: FilePath = `${EXPORT_DIRECTORY}/duskline-${localDate}${suffix}.zip`;
@@ -36,6 +36,13 @@ async function reloadUserData({ settings, saved, origin, queryClient }: Runtime)
   void queryClient.invalidateQueries({ queryKey: JOURNAL_KEYS.all });
   await settings.reload();
   await Promise.all([saved.reload(), origin.reload()]);
+}
+
+/** A new phone has not been asked yet, and without the permission the imported reminders would never fire. */
+async function enableReminders(runtime: Runtime): Promise<void> {
+  const { savedPlaces } = runtime.saved.store.getState();
+  if (savedPlaces.some(({ remindersOn, trip }) => remindersOn || trip !== null))
+    await requestNotificationPermission(runtime);
 }
 
 /** Lets the user pick a backup, and merges it. Null when no file is picked. A rejection changes nothing. */
@@ -60,5 +67,6 @@ export async function importBackup(
   journal.photos.releasePhotos(summary.unreferencedPhotoNames);
   // The import is committed, so a failed reload must not be reported as a refusal. The next start reloads.
   await reloadUserData(runtime).catch(() => undefined);
+  if (summary.placeCount > 0) void Promise.allSettled([enableReminders(runtime)]);
   return summary;
 }

@@ -68,6 +68,24 @@ test('discarding a draft restores the entry and deletes the added photos', async
   expect(await readUserData(runtime)).toEqual(before);
 });
 
+test('a photo that arrives after its editor has closed does not overwrite a later draft', async () => {
+  const runtime = await openPhone('a');
+  const closedSession = openEditor(runtime);
+  pickPhotos(runtime, 2);
+  jest.mocked(runtime.services.photos.createThumbnail).mockImplementationOnce(async (uri) => {
+    closedSession.cancelPhotos();
+    openEditor(runtime).update({ notes: 'Written later' });
+    return uri;
+  });
+
+  await closedSession.addPhotos();
+  await waitForWrites();
+
+  const { drafts, files } = await readUserData(runtime);
+  expect(drafts).toMatchObject([{ notes: 'Written later', photoNames: [] }]);
+  expect(files).toEqual({});
+});
+
 test('a picker that ignores the limit adds ten photos and reports the rest', async () => {
   const runtime = await openPhone('a');
   const session = openEditor(runtime);

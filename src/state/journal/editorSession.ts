@@ -8,6 +8,7 @@ import {
   MAX_PHOTO_COUNT,
 } from '@/domain/journal/entry';
 import { createTaskQueue } from '@/domain/taskQueue';
+import type { PickedPhoto } from '@/services/photos';
 
 import type { Runtime } from '../runtime';
 import { OversizedPhotoError } from './photoLibrary';
@@ -37,6 +38,8 @@ export interface EditorSession {
   /** Applies `changes` at once, and stores the draft without a delay. */
   update(changes: Partial<JournalContent>): void;
   addPhotos(): Promise<void>;
+  /** Drops the photos that are still being added, so that a closed editor never overwrites a later draft. */
+  cancelPhotos(): void;
   save(): Promise<void>;
   discardDraft(): Promise<void>;
   deleteEntry(): Promise<void>;
@@ -55,6 +58,7 @@ export function createEditorSession(
   const getContent = (): JournalContent => store.getState().content;
   const enqueueWrite = createTaskQueue();
   let isDraftWriteQueued = false;
+  let photoController: AbortController | undefined;
 
   async function writeDraft(): Promise<void> {
     isDraftWriteQueued = false;
@@ -86,15 +90,19 @@ export function createEditorSession(
     store.setState({ photoProblem: error instanceof OversizedPhotoError ? 'oversized' : storageProblem });
   }
 
-  async function addPickedPhotos(): Promise<void> {
+  async function addPhoto(photo: PickedPhoto, signal: AbortSignal): Promise<void> {
+    const name = await journal.photos.addPhoto(photo);
+    if (signal.aborted) journal.photos.releasePhotos([name]);
+    else update({ photoNames: [...getContent().photoNames, name] });
+  }
+
+  async function addPickedPhotos(signal: AbortSignal): Promise<void> {
     const freeCount = MAX_PHOTO_COUNT - getContent().photoNames.length;
     // Android's fallback picker ignores the limit.
     const pickedPhotos = await services.photos.pickPhotos(freeCount);
     if (pickedPhotos.length > freeCount) store.setState({ photoProblem: 'tooMany' });
     for (const photo of pickedPhotos.slice(0, freeCount)) {
-      await journal.photos
-        .addPhoto(photo)
-        .then((name) => update({ photoNames: [...getContent().photoNames, name] }), reportPhotoError);
+      if (!signal.aborted) await addPhoto(photo, signal).catch(reportPhotoError);
     }
   }
 
@@ -103,9 +111,11 @@ export function createEditorSession(
     update,
     async addPhotos() {
       store.setState({ isAddingPhotos: true, photoProblem: null });
-      await addPickedPhotos().catch(reportPhotoError);
+      photoController = new AbortController();
+      await addPickedPhotos(photoController.signal).catch(reportPhotoError);
       store.setState({ isAddingPhotos: false });
     },
+    cancelPhotos: () => photoController?.abort(),
     save: () => finishWith(() => journal.saveEntry(id, getContent())),
     discardDraft: () => finishWith(() => journal.discardDraft(id)),
     deleteEntry: () => finishWith(() => journal.deleteEntry(id)),

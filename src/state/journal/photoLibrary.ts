@@ -1,7 +1,7 @@
 import { EXPORT_DIRECTORY } from '@/data/backup/exportArchive';
 import { IMPORT_DIRECTORY } from '@/data/backup/importArchive';
 import type { Database } from '@/data/database';
-import { discardFiles, emptyDirectory, type FilePath } from '@/data/fileStore';
+import { discardFiles, emptyDirectory, type FilePath, listPaths } from '@/data/fileStore';
 import {
   getPhotoPath,
   getThumbnailPath,
@@ -38,23 +38,19 @@ export function openPhotoLibrary(
   const runExclusively = createTaskQueue();
   // A decoded photo takes tens of megabytes, so thumbnails are built one at a time.
   const enqueueThumbnail = createTaskQueue();
-  const listPaths = (name: string): FilePath[] => [getPhotoPath(name), getThumbnailPath(name)];
+  const getPhotoFilePaths = (name: string): FilePath[] => [getPhotoPath(name), getThumbnailPath(name)];
 
   function queueCleanup(listCandidates: () => Promise<FilePath[]>): void {
     runExclusively(async () => {
       const candidates = await listCandidates();
       if (candidates.length === 0) return;
-      const referencedPaths = new Set([...(await readPhotoNames(database))].flatMap(listPaths));
+      const referencedPaths = new Set([...(await readPhotoNames(database))].flatMap(getPhotoFilePaths));
       await discardFiles(
         files,
         candidates.filter((path) => !referencedPaths.has(path)),
       );
       // A failed cleanup loses nothing, and the next start repeats it.
     }).catch(() => undefined);
-  }
-
-  async function listDirectory(directory: FilePath): Promise<FilePath[]> {
-    return (await files.listNames(directory)).map((name): FilePath => `${directory}/${name}`);
   }
 
   async function findUri(path: FilePath): Promise<string | null> {
@@ -70,12 +66,12 @@ export function openPhotoLibrary(
   queueCleanup(async () => {
     await emptyDirectory(files, IMPORT_DIRECTORY);
     await emptyDirectory(files, EXPORT_DIRECTORY);
-    return [...(await listDirectory(PHOTO_DIRECTORY)), ...(await listDirectory(THUMBNAIL_DIRECTORY))];
+    return [...(await listPaths(files, PHOTO_DIRECTORY)), ...(await listPaths(files, THUMBNAIL_DIRECTORY))];
   });
 
   return {
     runExclusively,
-    releasePhotos: (names) => queueCleanup(async () => names.flatMap(listPaths)),
+    releasePhotos: (names) => queueCleanup(async () => names.flatMap(getPhotoFilePaths)),
     getPhotoUri: (name) => findUri(getPhotoPath(name)),
 
     addPhoto: ({ uri, extension }) =>
@@ -91,7 +87,7 @@ export function openPhotoLibrary(
           await writeThumbnail(name, await files.getUri(path));
           return name;
         } catch (error) {
-          await discardFiles(files, listPaths(name));
+          await discardFiles(files, getPhotoFilePaths(name));
           throw error;
         }
       }),

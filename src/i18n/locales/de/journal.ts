@@ -10,7 +10,7 @@ export const journal: Translation<typeof en.journal> = {
   addEntry: 'Eintrag hinzufügen',
   empty: {
     title: 'Halte deine Nächte fest',
-    message: 'Sammle Notizen und Fotos deiner Beobachtungen.\nSie bleiben auf deinem Handy.',
+    message: 'Sammle Notizen und Fotos deiner Beobachtungen. Sie bleiben auf deinem Handy.',
     importBackup: 'Backup importieren',
   },
   search: {
@@ -66,7 +66,9 @@ export const journal: Translation<typeof en.journal> = {
   },
   leave: {
     title: 'Ohne Speichern verlassen?',
-    message:
+    addingPhotos:
+      'Es werden noch Fotos hinzugefügt. Wenn du den Eintrag jetzt verlässt, fehlen die restlichen.',
+    unstored:
       'Deine letzten Änderungen ließen sich nicht speichern. Wenn du den Eintrag jetzt verlässt, gehen sie verloren.',
     confirm: 'Trotzdem verlassen',
   },

@@ -18,7 +18,7 @@ export const saved: Translation<typeof en.saved> = {
   },
   name: {
     label: 'Name',
-    placeholder: 'Garten',
+    placeholder: 'z.\u00a0B. Garten',
     empty: 'Gib einen Namen mit mindestens einem sichtbaren Zeichen ein.',
     tooLong: 'Kürze den Namen auf höchstens {{max}} Zeichen.',
   },
@@ -34,7 +34,7 @@ export const saved: Translation<typeof en.saved> = {
   },
   delete: {
     title: '„{{place}}“ löschen?',
-    message: 'Erinnerungen und Ausflug entfallen. Deine Tagebucheinträge bleiben, aber ohne diesen Ort.',
+    message: 'Erinnerungen und Ausflug entfallen. Deine Tagebucheinträge bleiben erhalten.',
   },
   reminder: {
     on: 'Ab {{threshold}} Punkten erinnern',
@@ -107,7 +107,7 @@ export const saved: Translation<typeof en.saved> = {
     label: 'Breiten- und Längengrad',
     hint: 'Zum Beispiel 44.4287, −110.5885 oder 44°25′43″N 110°35′19″W oder ein Kartenlink.',
     preview: 'Platz ansehen',
-    position: '{{lat}}° {{latDirection}}, {{lon}}° {{lonDirection}}',
+    position: '{{lat}}°\u00a0{{latDirection}}, {{lon}}°\u00a0{{lonDirection}}',
     problem: {
       empty: 'Gib Breite und Länge ein, etwa 44.4287, −110.5885.',
       incomplete: 'Das ist nur ein Wert. Gib erst die Breite, dann die Länge ein.',

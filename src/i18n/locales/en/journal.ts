@@ -9,7 +9,7 @@ export const journal = {
   addEntry: 'Add an entry',
   empty: {
     title: 'Remember your nights',
-    message: 'Keep notes and photos of what you saw.\nThey never leave your phone.',
+    message: 'Keep notes and photos of what you saw. They never leave your phone.',
     importBackup: 'Import a backup',
   },
   search: {
@@ -65,7 +65,8 @@ export const journal = {
   },
   leave: {
     title: 'Leave without saving?',
-    message: 'Your latest changes couldn’t be stored. If you leave now, they are lost.',
+    addingPhotos: 'Photos are still being added. If you leave now, the remaining ones are left out.',
+    unstored: 'Your latest changes couldn’t be stored. If you leave now, they are lost.',
     confirm: 'Leave anyway',
   },
   datePicker: {

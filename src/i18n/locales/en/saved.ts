@@ -16,7 +16,7 @@ export const saved = {
   },
   name: {
     label: 'Name',
-    placeholder: 'Backyard',
+    placeholder: 'e.g. Backyard',
     empty: 'Enter a name with at least one visible character.',
     tooLong: 'Shorten the name to {{max}} characters or fewer.',
   },
@@ -32,7 +32,7 @@ export const saved = {
   },
   delete: {
     title: 'Delete {{place}}?',
-    message: 'Its reminders and trip are cancelled. Your journal entries stay, without this place.',
+    message: 'Its reminders and trip are cancelled. Your journal entries stay.',
   },
   reminder: {
     on: 'Remind me at {{threshold}} or more',
@@ -111,7 +111,7 @@ export const saved = {
     hint: 'For example 44.4287, −110.5885 or 44°25′43″N 110°35′19″W, or a map link.',
     preview: 'Preview this spot',
     // {{latDirection}} and {{lonDirection}} are compass letters.
-    position: '{{lat}}° {{latDirection}}, {{lon}}° {{lonDirection}}',
+    position: '{{lat}}°\u00a0{{latDirection}}, {{lon}}°\u00a0{{lonDirection}}',
     problem: {
       empty: 'Enter a latitude and a longitude, such as 44.4287, −110.5885.',
       incomplete: 'That’s only one value. Enter the latitude, then the longitude.',

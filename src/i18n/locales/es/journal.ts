@@ -10,7 +10,7 @@ export const journal: Translation<typeof en.journal> = {
   addEntry: 'Añadir una entrada',
   empty: {
     title: 'Recuerda tus noches',
-    message: 'Guarda notas y fotos de lo que viste.\nNunca salen de tu teléfono.',
+    message: 'Guarda notas y fotos de lo que viste. Nunca salen de tu teléfono.',
     importBackup: 'Importar una copia',
   },
   search: {
@@ -64,7 +64,8 @@ export const journal: Translation<typeof en.journal> = {
   },
   leave: {
     title: '¿Salir sin guardar?',
-    message: 'No se pudieron guardar tus últimos cambios. Si sales ahora, se perderán.',
+    addingPhotos: 'Aún se están añadiendo fotos. Si sales ahora, las que faltan no se añadirán.',
+    unstored: 'No se pudieron guardar tus últimos cambios. Si sales ahora, se perderán.',
     confirm: 'Salir igualmente',
   },
   datePicker: {

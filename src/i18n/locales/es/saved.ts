@@ -17,7 +17,7 @@ export const saved: Translation<typeof en.saved> = {
   },
   name: {
     label: 'Nombre',
-    placeholder: 'Mi patio',
+    placeholder: 'p.\u00a0ej., Mi patio',
     empty: 'Escribe un nombre con al menos un carácter visible.',
     tooLong: 'Acorta el nombre a {{max}} caracteres o menos.',
   },
@@ -33,8 +33,7 @@ export const saved: Translation<typeof en.saved> = {
   },
   delete: {
     title: '¿Eliminar «{{place}}»?',
-    message:
-      'Se cancelarán sus recordatorios y su viaje. Las entradas de tu diario se conservan, sin este lugar.',
+    message: 'Se cancelarán sus recordatorios y su viaje. Las entradas de tu diario se conservan.',
   },
   reminder: {
     on: 'Avisarme con {{threshold}} o más',
@@ -104,7 +103,7 @@ export const saved: Translation<typeof en.saved> = {
     label: 'Latitud y longitud',
     hint: 'Por ejemplo, 44.4287, −110.5885 o 44°25′43″N 110°35′19″O, o un enlace de mapa.',
     preview: 'Ver este sitio',
-    position: '{{lat}}° {{latDirection}}, {{lon}}° {{lonDirection}}',
+    position: '{{lat}}°\u00a0{{latDirection}}, {{lon}}°\u00a0{{lonDirection}}',
     problem: {
       empty: 'Escribe una latitud y una longitud, como 44.4287, −110.5885.',
       incomplete: 'Solo hay un valor. Escribe la latitud y después la longitud.',

@@ -10,7 +10,7 @@ export const journal: Translation<typeof en.journal> = {
   addEntry: 'Ajouter une entrée',
   empty: {
     title: 'Gardez trace de vos nuits',
-    message: 'Conservez notes et photos de vos observations.\nElles ne quittent pas votre téléphone.',
+    message: 'Conservez notes et photos de vos observations. Elles ne quittent pas votre téléphone.',
     importBackup: 'Importer une sauvegarde',
   },
   search: {
@@ -66,7 +66,9 @@ export const journal: Translation<typeof en.journal> = {
   },
   leave: {
     title: 'Quitter sans enregistrer\u00a0?',
-    message:
+    addingPhotos:
+      'Des photos sont en cours d’ajout. Si vous quittez, les photos restantes ne seront pas ajoutées.',
+    unstored:
       'Vos dernières modifications n’ont pas pu être enregistrées. Si vous quittez, elles seront perdues.',
     confirm: 'Quitter quand même',
   },

@@ -17,7 +17,7 @@ export const saved: Translation<typeof en.saved> = {
   },
   name: {
     label: 'Nom',
-    placeholder: 'Jardin',
+    placeholder: 'Ex.\u00a0: Jardin',
     empty: 'Saisissez un nom avec au moins un caractère visible.',
     tooLong: 'Limitez le nom à {{max}} caractères.',
   },
@@ -33,7 +33,7 @@ export const saved: Translation<typeof en.saved> = {
   },
   delete: {
     title: 'Supprimer «\u00a0{{place}}\u00a0»\u00a0?',
-    message: 'Ses rappels et sa sortie seront annulés. Les entrées du journal sont conservées, sans ce lieu.',
+    message: 'Ses rappels et sa sortie seront annulés. Les entrées du journal sont conservées.',
   },
   reminder: {
     on: 'Rappel à partir de {{threshold}}',
@@ -107,7 +107,7 @@ export const saved: Translation<typeof en.saved> = {
     label: 'Latitude et longitude',
     hint: 'Par exemple 44.4287, −110.5885 ou 44°25′43″N 110°35′19″O, ou un lien de carte.',
     preview: 'Aperçu du site',
-    position: '{{lat}}° {{latDirection}}, {{lon}}° {{lonDirection}}',
+    position: '{{lat}}°\u00a0{{latDirection}}, {{lon}}°\u00a0{{lonDirection}}',
     problem: {
       empty: 'Saisissez une latitude et une longitude, comme 44.4287, −110.5885.',
       incomplete: 'Il n’y a qu’une valeur. Saisissez la latitude, puis la longitude.',

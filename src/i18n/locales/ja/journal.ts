@@ -64,7 +64,8 @@ export const journal: Translation<typeof en.journal> = {
   },
   leave: {
     title: '保存せずに閉じますか？',
-    message: '最新の変更を保存できませんでした。このまま閉じると失われます。',
+    addingPhotos: '写真を追加しています。このまま閉じると、残りの写真は追加されません。',
+    unstored: '最新の変更を保存できませんでした。このまま閉じると失われます。',
     confirm: '保存せずに閉じる',
   },
   datePicker: {

@@ -17,7 +17,7 @@ export const saved: Translation<typeof en.saved> = {
   },
   name: {
     label: '名前',
-    placeholder: '自宅の庭',
+    placeholder: '例：自宅の庭',
     empty: '空白以外の文字を1文字以上入力してください。',
     tooLong: '名前は{{max}}文字以内にしてください。',
   },
@@ -33,7 +33,7 @@ export const saved: Translation<typeof en.saved> = {
   },
   delete: {
     title: '「{{place}}」を削除しますか？',
-    message: '通知と遠征の予定は取り消されます。日誌の記録は、場所なしの状態で残ります。',
+    message: '通知と遠征の予定は取り消されます。日誌の記録は残ります。',
   },
   reminder: {
     on: '{{threshold}}点以上で通知',

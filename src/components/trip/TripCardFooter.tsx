@@ -16,12 +16,12 @@ import { Divider } from '../Panel';
 import { Text } from '../Text';
 import { useFailureToast } from '../Toast';
 
-interface TripNoticeProps {
+interface TripCardFooterProps {
   place: Place;
   trip: Trip;
 }
 
-function ChangeNotice({ place, trip }: TripNoticeProps): ReactElement | null {
+function ChangeNotice({ place, trip }: TripCardFooterProps): ReactElement | null {
   const { t } = useTranslation();
   const reportFailure = useFailureToast();
   const update = useTripUpdate(place, trip);
@@ -65,7 +65,7 @@ function ChangeNotice({ place, trip }: TripNoticeProps): ReactElement | null {
   );
 }
 
-function JournalOffer({ place, trip }: TripNoticeProps): ReactElement {
+function JournalOffer({ place, trip }: TripCardFooterProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const reportFailure = useFailureToast();
@@ -96,7 +96,7 @@ function JournalOffer({ place, trip }: TripNoticeProps): ReactElement {
 }
 
 /** The lower part of a trip's card: what has changed, or after the night the offer of a journal entry. */
-export function TripNotice(props: TripNoticeProps): ReactElement {
+export function TripCardFooter(props: TripCardFooterProps): ReactElement {
   const isPast = props.trip.nightDate < useTonightDate(props.place);
   return isPast ? <JournalOffer {...props} /> : <ChangeNotice {...props} />;
 }
