@@ -24,8 +24,13 @@ const environmentRestriction = {
   message: 'src/ has no browser or development branches. Inject a stand-in from dev/ instead.',
 };
 
+const bareSpaceRestriction = {
+  selector: "JSXElement[openingElement.name.name!='Text'] > JSXExpressionContainer > Literal[value=' ']",
+  message: 'A phone renders strings only inside Text. A browser hides this error.',
+};
+
 function restrictSyntax(...restrictions) {
-  return { 'no-restricted-syntax': ['error', environmentRestriction, ...restrictions] };
+  return { 'no-restricted-syntax': ['error', environmentRestriction, bareSpaceRestriction, ...restrictions] };
 }
 
 module.exports = defineConfig([

@@ -2,6 +2,7 @@ import type { KnipConfig } from 'knip';
 
 const config: KnipConfig = {
   ignoreExportsUsedInFile: { interface: true, type: true },
+  ignoreIssues: { '**/*.generated.ts': ['exports', 'types'] },
   ignoreBinaries: ['poetry'],
   workspaces: {
     '.': {
@@ -15,7 +16,6 @@ const config: KnipConfig = {
         'test/native/{*.test.ts,jest.config.js}',
       ],
       project: ['*.{js,ts}', '{plugins,scripts,src,test}/**/*.{js,ts,tsx}'],
-      ignoreIssues: { '**/*.generated.ts': ['exports', 'types'] },
     },
     'targets/syntax-check': {},
     dev: {

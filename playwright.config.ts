@@ -33,7 +33,7 @@ const webServers: PlaywrightTestConfig['webServer'] = [
   },
   {
     name: 'app',
-    command: `expo export dev --platform web && sirv dev/dist --single --quiet --host 127.0.0.1 --port ${APP_PORT}`,
+    command: `expo export dev --platform web && sirv dev/dist --single --no-ignores --quiet --host 127.0.0.1 --port ${APP_PORT}`,
     env: { EXPO_OFFLINE: '1', EXPO_PUBLIC_API_PORT: String(API_PORT) },
     url: `http://127.0.0.1:${APP_PORT}`,
     timeout: 900_000,
@@ -59,6 +59,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'test/e2e', testMatch: '**/*.spec.ts' },
+    { name: 'timings', testDir: 'test/timings', testMatch: '**/*.spec.ts' },
     {
       name: 'screenshots',
       testDir: 'test/screenshots',

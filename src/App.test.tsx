@@ -9,6 +9,7 @@ jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   createURL: () => 'duskline://',
   getLinkingURL: () => null,
+  clearInitialURL: jest.fn(),
 }));
 
 beforeEach(() => {

@@ -8,7 +8,7 @@ import { Text, type TextProps } from './Text';
 import { useFailureToast } from './Toast';
 import { Touchable } from './Touchable';
 
-interface LinkProps extends Pick<TextProps, 'variant' | 'tone' | 'isEnglish'> {
+interface LinkProps extends Pick<TextProps, 'variant' | 'tone' | 'isEnglish' | 'isCentered'> {
   url: string;
   label: string;
 }
@@ -19,13 +19,13 @@ export function Link({
   label,
   variant = 'caption',
   tone = 'accent',
-  isEnglish,
+  ...textProps
 }: LinkProps): ReactElement {
   const { system } = useServices();
   const reportFailure = useFailureToast();
   return (
     <Touchable role="link" onPress={() => reportFailure(system.openUrl(url))} style={styles.target}>
-      <Text variant={variant} tone={tone} isEnglish={isEnglish} style={styles.label}>
+      <Text variant={variant} tone={tone} {...textProps} style={styles.label}>
         {label}
       </Text>
     </Touchable>

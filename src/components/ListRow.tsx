@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/metrics';
 import { createStyles, useTheme } from '@/theme/theme';
@@ -18,6 +18,9 @@ interface ListRowProps extends Omit<TouchableProps, 'children'> {
   accessory?: ReactNode;
 }
 
+/** On a narrower screen the value goes under the title, so that neither breaks inside a word. */
+const MIN_INLINE_VALUE_WIDTH = 360;
+
 export function ListRow({
   title,
   subtitle,
@@ -29,6 +32,8 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const styles = useStyles();
   const { isLargeText } = useTheme();
+  const isNarrow = useWindowDimensions().width < MIN_INLINE_VALUE_WIDTH;
+  const isValueStacked = isLargeText || isNarrow;
   const content = (
     <>
       {icon && !isLargeText && (
@@ -43,9 +48,13 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
-        {!!value && isLargeText && <Text tone="textMuted">{value}</Text>}
+        {!!value && isValueStacked && (
+          <Text variant="caption" tone="textMuted">
+            {value}
+          </Text>
+        )}
       </View>
-      {!!value && !isLargeText && (
+      {!!value && !isValueStacked && (
         <Text variant="caption" tone="textMuted" style={styles.value}>
           {value}
         </Text>

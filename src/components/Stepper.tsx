@@ -1,5 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+
+import { useAnnouncement } from '@/state/useAnnouncement';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -22,6 +24,14 @@ export function Stepper({
   hasNext,
   onStep,
 }: StepperProps): ReactElement {
+  const [hasStepped, setHasStepped] = useState(false);
+  useAnnouncement(hasStepped && title);
+
+  function handleStep(step: -1 | 1): void {
+    setHasStepped(true);
+    onStep(step);
+  }
+
   return (
     <View style={styles.row}>
       <IconButton
@@ -29,9 +39,9 @@ export function Stepper({
         tone="accent"
         label={previousLabel}
         disabled={!hasPrevious}
-        onPress={() => onStep(-1)}
+        onPress={() => handleStep(-1)}
       />
-      <Text variant="name" role="heading" accessibilityLiveRegion="polite" isCentered style={styles.title}>
+      <Text variant="name" role="heading" isCentered style={styles.title}>
         {title}
       </Text>
       <IconButton
@@ -39,7 +49,7 @@ export function Stepper({
         tone="accent"
         label={nextLabel}
         disabled={!hasNext}
-        onPress={() => onStep(1)}
+        onPress={() => handleStep(1)}
       />
     </View>
   );

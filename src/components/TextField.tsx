@@ -62,11 +62,12 @@ export function SearchField(
 ): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   return (
     <View style={[styles.box, styles.searchBox]}>
       <Icon name="search-outline" size={18} />
       <Input
-        placeholder={props.label}
+        placeholder={isLargeText ? t('common.search.shortLabel') : props.label}
         autoCorrect={false}
         autoCapitalize="none"
         enterKeyHint="search"

@@ -40,7 +40,7 @@ test('without a system preference the locale decides the clock', () => {
 });
 
 test('a duration never shows 60 minutes', () => {
-  expect(localize().formatDuration(2 * HOUR_MS - MINUTE_MS / 4)).toBe('2 h');
+  expect(localize().formatDuration(2 * HOUR_MS - MINUTE_MS / 4)).toBe('2\u00a0h');
 });
 
 test('a temperature just below zero has no minus sign', () => {

@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import { getCompassIndex } from '@/domain/geo/distance';
 import { memoize } from '@/domain/memoize';
 
-export const KM_PER_MILE = 1.609344;
+const KM_PER_MILE = 1.609344;
 
 // prettier-ignore
 const COMPASS_POINTS = [

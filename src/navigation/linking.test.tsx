@@ -11,6 +11,7 @@ import type { RootStackParams } from './routes';
 
 jest.mock('expo-linking', () => ({
   createURL: () => 'duskline:///',
+  clearInitialURL: jest.fn(),
   getLinkingURL: jest.fn(() => null),
   addEventListener: () => ({ remove: jest.fn() }),
 }));

@@ -1,6 +1,6 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import { isMatch } from 'date-fns/isMatch';
-import { addEventListener, createURL, getLinkingURL } from 'expo-linking';
+import { addEventListener, clearInitialURL, createURL, getLinkingURL } from 'expo-linking';
 
 import type { NightDate } from '@/domain/time/types';
 import type { Services } from '@/services/services';
@@ -25,7 +25,10 @@ export function createLinking({ notifications }: Services): LinkingOptions<RootS
     prefixes: [createURL('/'), SCHEME_PREFIX],
     getInitialURL() {
       const launchPath = notifications.takeLaunchPath();
-      return launchPath === null ? getLinkingURL() : createAppUrl(launchPath);
+      const launchUrl = launchPath === null ? getLinkingURL() : createAppUrl(launchPath);
+      // A new start after a crash must not open the link that caused it.
+      clearInitialURL();
+      return launchUrl;
     },
     subscribe(listener) {
       const linkSubscription = addEventListener('url', ({ url }) => listener(url));

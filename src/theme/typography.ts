@@ -60,6 +60,6 @@ export function getTextStyle(variant: TextVariant, language: Language, fontScale
     fontSize: spec.size * scale,
     lineHeight: spec.lineHeight * scale,
     letterSpacing: spec.letterSpacing,
-    textTransform: spec.isUppercase ? 'uppercase' : undefined,
+    textTransform: spec.isUppercase && language !== 'ja' ? 'uppercase' : undefined,
   };
 }

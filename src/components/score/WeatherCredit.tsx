@@ -7,6 +7,12 @@ import { SPACING } from '@/theme/metrics';
 
 import { Link } from '../Link';
 
+const CREDITS = [
+  ['weather', 'https://open-meteo.com/'],
+  ['smoke', 'https://atmosphere.copernicus.eu/'],
+  ['licence', 'https://creativecommons.org/licenses/by/4.0/'],
+] as const;
+
 /** The attribution that the weather providers' licence requires on every screen that shows their data. */
 export function WeatherCredit(): ReactElement | null {
   const { t } = useTranslation();
@@ -14,24 +20,16 @@ export function WeatherCredit(): ReactElement | null {
   if (!feeds.forecast && !feeds.smoke) return null;
   return (
     <View style={styles.row}>
-      <Link
-        variant="micro"
-        tone="textMuted"
-        label={t('score.credit.weather')}
-        url="https://open-meteo.com/"
-      />
-      <Link
-        variant="micro"
-        tone="textMuted"
-        label={t('score.credit.smoke')}
-        url="https://atmosphere.copernicus.eu/"
-      />
-      <Link
-        variant="micro"
-        tone="textMuted"
-        label={t('score.credit.licence')}
-        url="https://creativecommons.org/licenses/by/4.0/"
-      />
+      {CREDITS.map(([name, url]) => (
+        <Link
+          key={name}
+          variant="micro"
+          tone="textMuted"
+          isCentered
+          label={t(`score.credit.${name}`)}
+          url={url}
+        />
+      ))}
     </View>
   );
 }

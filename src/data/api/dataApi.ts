@@ -3,7 +3,7 @@ import { type AxiosAdapter, AxiosError, create as createAxios, isAxiosError } fr
 import type { ApiFailure, ApiResult, DataApi } from './types';
 import { subscribeToUpdateSocket } from './updateSocket';
 
-export const API_TIMEOUT_MS = 10_000;
+const API_TIMEOUT_MS = 10_000;
 const HTTP_TOO_MANY_REQUESTS = 429;
 
 function classifyFailure(error: AxiosError): ApiFailure {

@@ -6,7 +6,7 @@ export const NATURAL_SKY_MAG = 22;
 /** Land counts as dark from this sky brightness, in mag/arcsec²; larger is darker. */
 export const DARK_LAND_GLOW_MAG = 21.5;
 /** The magnitudes of the Little Dipper's seven stars, brightest first. */
-export const DIPPER_STAR_MAGS: readonly number[] = [2.0, 2.1, 3.0, 4.2, 4.3, 4.4, 4.9];
+const DIPPER_STAR_MAGS: readonly number[] = [2.0, 2.1, 3.0, 4.2, 4.3, 4.4, 4.9];
 
 const MIN_DIPPER_LAT = 5;
 const GLOW_TO_LIMITING_MAG = 16;

@@ -4,9 +4,14 @@ import { DAY_MS } from './units';
 
 const MAX_CACHED_DATE_COUNT = 1024;
 
+const formatDayIndex = memoize(
+  (dayIndex: number) => new Date(dayIndex * DAY_MS).toISOString().slice(0, 10),
+  MAX_CACHED_DATE_COUNT,
+);
+
 /** The UTC calendar date of `timeMs`, as `YYYY-MM-DD`. */
 export function formatUtcDate(timeMs: number): string {
-  return new Date(timeMs).toISOString().slice(0, 10);
+  return formatDayIndex(Math.floor(timeMs / DAY_MS));
 }
 
 /** 00:00 UTC on `nightDate`. Throws a RangeError for a malformed or nonexistent date. */

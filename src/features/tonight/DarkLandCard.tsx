@@ -81,7 +81,9 @@ export function DarkLandCard({ origin, nightDate }: DarkLandCardProps): ReactEle
       {!isLargeText && <Compass bearingDegrees={isHere ? null : darkLand.bearingDegrees} />}
       <View style={styles.text}>
         <Text variant="overline">{t('tonight.darkLand.title')}</Text>
-        <Text variant="name">{isHere ? t('tonight.darkLand.here') : t('format.offset', offset)}</Text>
+        <Text variant="name">
+          {isHere ? t('tonight.darkLand.here') : t('tonight.darkLand.offset', offset)}
+        </Text>
         {isHere ? (
           <DarkOriginNote origin={origin} nightDate={nightDate} />
         ) : (

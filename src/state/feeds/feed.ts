@@ -41,7 +41,7 @@ interface FeedDefinition<Data> {
   name: FeedName;
   cache: FeedCache;
   clock: ClockService;
-  maxAgeMs: number;
+  getMaxAgeMs(record: CachedRecord<Data>): number;
   source: FeedSource<Data>;
   canRequest(): boolean;
   chooseData?(cached: Data, received: Data): Data;
@@ -50,7 +50,7 @@ interface FeedDefinition<Data> {
 const RETRY_DELAY_MS = MINUTE_MS;
 
 export function createFeed<Data>(definition: FeedDefinition<Data>): Feed<Data> {
-  const { name, cache, clock, maxAgeMs, canRequest, chooseData } = definition;
+  const { name, cache, clock, getMaxAgeMs, canRequest, chooseData } = definition;
   const store = createStore<FeedState<Data>>(() => ({
     records: new Map(),
     loadingKeys: new Set(),
@@ -82,7 +82,10 @@ export function createFeed<Data>(definition: FeedDefinition<Data>): Feed<Data> {
     const { records, invalidatedAtMs } = store.getState();
     const record = records.get(key);
     if (!record || record.receivedAtMs < invalidatedAtMs) return true;
-    return Math.abs(nowMs - record.receivedAtMs) >= maxAgeMs || source.isComplete?.(record.data) === false;
+    return (
+      Math.abs(nowMs - record.receivedAtMs) >= getMaxAgeMs(record) ||
+      source.isComplete?.(record.data) === false
+    );
   }
 
   async function download(keys: string[], source: FeedSource<Data>): Promise<void> {

@@ -76,6 +76,20 @@ test('an empty list keeps the cache', async () => {
   expect(getRecord(runtime)).toBe(cached);
 });
 
+test('a forecast that the server had let expire is requested again after a minute', async () => {
+  const runtime = await openTestRuntime();
+  const dayOldResponse = await runtime.services.dataApi.getForecasts([REGION_ID], ['forecast', 'smoke']);
+  runtime.world.nowMs += 24 * HOUR_MS;
+  const getForecasts = answerWith(runtime, dayOldResponse);
+  await loadCell(runtime);
+  getForecasts.mockRestore();
+
+  runtime.world.nowMs += MINUTE_MS;
+  await loadCell(runtime);
+
+  expect(getRecord(runtime)?.fetchedAtMs).toBe(runtime.world.nowMs - 35 * MINUTE_MS);
+});
+
 test('no request is repeated before Retry-After', async () => {
   const runtime = await openTestRuntime();
   const getForecasts = answerWith(runtime, {

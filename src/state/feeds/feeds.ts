@@ -1,5 +1,5 @@
 import type { Alert, ApiResult, AuroraGrid, UsParkInfo, WeatherFeed } from '@/data/api/types';
-import type { FeedCache } from '@/data/feeds/feedCache';
+import type { CachedRecord, FeedCache } from '@/data/feeds/feedCache';
 import {
   chooseForecastRecord,
   type ForecastRecord,
@@ -19,6 +19,7 @@ export const AURORA_KEY = 'grid';
 
 const MAX_CELLS_PER_REQUEST = 100;
 const WEATHER_FEEDS: WeatherFeed[] = ['forecast', 'smoke'];
+const SERVER_TTL_MS: Record<WeatherFeed, number> = { forecast: 6 * HOUR_MS, smoke: 12 * HOUR_MS };
 
 export interface Feeds {
   cache: FeedCache;
@@ -31,6 +32,18 @@ export interface Feeds {
   /** By park code. */
   parkInfo: Feed<UsParkInfo>;
   aurora: Feed<AuroraGrid>;
+}
+
+/**
+ * The server answers at once with expired or partial data while it refreshes that cell, so such a response is
+ * requested again at the next minute instead of after an hour.
+ */
+function getForecastMaxAgeMs({ data, receivedAtMs }: CachedRecord<ForecastRecord>): number {
+  const fetchedAtByFeed = { forecast: data.fetchedAtMs, smoke: data.smokeFetchedAtMs };
+  const isCurrent = data.feeds.every(
+    (feed) => receivedAtMs - (fetchedAtByFeed[feed] ?? 0) < SERVER_TTL_MS[feed],
+  );
+  return isCurrent ? HOUR_MS : MINUTE_MS / 4;
 }
 
 /** Converts a response to the records that it holds, leaving out the null ones. */
@@ -94,7 +107,7 @@ export function createFeeds(
       name: 'forecasts',
       cache,
       clock,
-      maxAgeMs: HOUR_MS,
+      getMaxAgeMs: getForecastMaxAgeMs,
       source: compactForecastSource,
       canRequest: () => canRequest(...WEATHER_FEEDS),
       chooseData: chooseForecastRecord,
@@ -103,7 +116,7 @@ export function createFeeds(
       name: 'alerts',
       cache,
       clock,
-      maxAgeMs: 15 * MINUTE_MS,
+      getMaxAgeMs: () => 15 * MINUTE_MS,
       source: createSingleKeySource(dataApi.getAlerts),
       canRequest: () => canRequest('alerts'),
     }),
@@ -111,7 +124,7 @@ export function createFeeds(
       name: 'parkInfo',
       cache,
       clock,
-      maxAgeMs: 6 * HOUR_MS,
+      getMaxAgeMs: () => 6 * HOUR_MS,
       source: createSingleKeySource(dataApi.getParkInfo),
       canRequest: () => canRequest('alerts'),
     }),
@@ -119,7 +132,7 @@ export function createFeeds(
       name: 'aurora',
       cache,
       clock,
-      maxAgeMs: 10 * MINUTE_MS,
+      getMaxAgeMs: () => 10 * MINUTE_MS,
       source: createSingleKeySource(dataApi.getAurora),
       canRequest: () => canRequest('aurora'),
     }),

@@ -10,7 +10,7 @@ import { createSampleResponse } from '../../../dev/sampleResponses';
 export const LAS_VEGAS = { lat: 36.17, lon: -115.14 };
 export const TROMSO = { lat: 69.649, lon: 18.955 };
 /** 14:00 in Nevada on Friday 9 April 2027, three days after a new Moon. */
-export const DEFAULT_NOW = '2027-04-09T21:00:00Z';
+const DEFAULT_NOW = '2027-04-09T21:00:00Z';
 
 /** React Navigation keeps an inactive tab visible, behind the active one with a negative z-index. */
 const VISIBLE_SELECTOR = ':visible:not([style*="z-index: -1"] *)';

@@ -8,7 +8,6 @@ export const common: Translation<typeof en.common> = {
   clear: 'Leeren',
   close: 'Schließen',
   delete: 'Löschen',
-  done: 'Fertig',
   loading: 'Wird geladen',
   openSystemSettings: 'Einstellungen öffnen',
   retry: 'Wiederholen',
@@ -30,6 +29,7 @@ export const common: Translation<typeof en.common> = {
     point: 'Standort',
   },
   search: {
+    shortLabel: 'Suchen',
     label: 'Parks und Städte suchen',
     noResultsTitle: 'Nichts gefunden',
     noResults:

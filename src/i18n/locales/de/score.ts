@@ -12,8 +12,8 @@ export const score: Translation<typeof en.score> = {
     later_other: '{{date}} · in {{count}} Nächten',
   },
   bestHours: 'Beste Zeit {{range}}',
-  bestThisWeek: 'Beste der Woche: {{day}}, {{total}}',
-  bestThisWeekTonight: 'Beste der Woche: heute, {{total}}',
+  bestThisWeek: 'Beste der Woche: {{day}},\u00a0{{total}}',
+  bestThisWeekTonight: 'Beste der Woche: heute,\u00a0{{total}}',
   part: { moon: 'Mond', cloud: 'Wolken', glow: 'Licht', darkHours: 'Dunkel' },
   partSpoken: '{{part}}: {{value}} von 25. {{fact}}',
   fact: {

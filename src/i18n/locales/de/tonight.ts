@@ -12,6 +12,7 @@ export const tonight: Translation<typeof en.tonight> = {
   showMore: 'Mehr Orte anzeigen',
   thisWeekend: 'Dieses Wochenende',
   darkLand: {
+    offset: '{{distance}} Richtung {{direction}}',
     title: 'Nächste dunkle Gegend',
     here: 'Du bist in dunkler Gegend',
     note: 'Satellitenschätzung. Zugang nicht geprüft.',

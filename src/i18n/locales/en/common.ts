@@ -5,7 +5,6 @@ export const common = {
   clear: 'Clear',
   close: 'Close',
   delete: 'Delete',
-  done: 'Done',
   loading: 'Loading',
   openSystemSettings: 'Open phone settings',
   retry: 'Try again',
@@ -27,6 +26,7 @@ export const common = {
     point: 'Location',
   },
   search: {
+    shortLabel: 'Search',
     label: 'Search parks and towns',
     noResultsTitle: 'Nothing found',
     noResults: 'No park or town matches “{{query}}”. Check the spelling, or try a larger town nearby.',

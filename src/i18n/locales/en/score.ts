@@ -9,8 +9,8 @@ export const score = {
     later_other: '{{date}} · in {{count}} nights',
   },
   bestHours: 'Best hours {{range}}',
-  bestThisWeek: 'Best this week: {{day}}, {{total}}',
-  bestThisWeekTonight: 'Best this week: tonight, {{total}}',
+  bestThisWeek: 'Best this week: {{day}},\u00a0{{total}}',
+  bestThisWeekTonight: 'Best this week: tonight,\u00a0{{total}}',
   part: { moon: 'Moon', cloud: 'Clouds', glow: 'Glow', darkHours: 'Dark' },
   partSpoken: '{{part}}: {{value}} out of 25. {{fact}}',
   fact: {

@@ -9,6 +9,7 @@ export const tonight = {
   showMore: 'Show more places',
   thisWeekend: 'This weekend',
   darkLand: {
+    offset: '{{distance}} {{direction}}',
     title: 'Nearest dark land',
     here: 'You’re on dark land',
     note: 'Satellite estimate. Access not checked.',

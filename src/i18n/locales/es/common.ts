@@ -8,7 +8,6 @@ export const common: Translation<typeof en.common> = {
   clear: 'Borrar',
   close: 'Cerrar',
   delete: 'Eliminar',
-  done: 'Listo',
   loading: 'Cargando',
   openSystemSettings: 'Abrir ajustes del teléfono',
   retry: 'Reintentar',
@@ -30,6 +29,7 @@ export const common: Translation<typeof en.common> = {
     point: 'Ubicación',
   },
   search: {
+    shortLabel: 'Buscar',
     label: 'Buscar parques y localidades',
     noResultsTitle: 'Sin resultados',
     noResults:

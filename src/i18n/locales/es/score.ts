@@ -12,8 +12,8 @@ export const score: Translation<typeof en.score> = {
     later_other: '{{date}} · en {{count}} noches',
   },
   bestHours: 'Mejores horas: {{range}}',
-  bestThisWeek: 'Mejor de la semana: {{day}}, {{total}}',
-  bestThisWeekTonight: 'Mejor de la semana: hoy, {{total}}',
+  bestThisWeek: 'Mejor de la semana: {{day}},\u00a0{{total}}',
+  bestThisWeekTonight: 'Mejor de la semana: hoy,\u00a0{{total}}',
   part: { moon: 'Luna', cloud: 'Nubes', glow: 'Brillo', darkHours: 'Noche' },
   partSpoken: '{{part}}: {{value}} de 25. {{fact}}',
   fact: {

@@ -12,6 +12,7 @@ export const tonight: Translation<typeof en.tonight> = {
   showMore: 'Ver más lugares',
   thisWeekend: 'Este fin de semana',
   darkLand: {
+    offset: '{{distance}} al {{direction}}',
     title: 'Zona oscura más cercana',
     here: 'Estás en una zona oscura',
     note: 'Estimación por satélite. Acceso sin comprobar.',

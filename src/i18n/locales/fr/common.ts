@@ -8,7 +8,6 @@ export const common: Translation<typeof en.common> = {
   clear: 'Effacer',
   close: 'Fermer',
   delete: 'Supprimer',
-  done: 'OK',
   loading: 'Chargement',
   openSystemSettings: 'Ouvrir les réglages',
   retry: 'Réessayer',
@@ -31,6 +30,7 @@ export const common: Translation<typeof en.common> = {
     point: 'Position',
   },
   search: {
+    shortLabel: 'Chercher',
     label: 'Chercher parcs et villes',
     noResultsTitle: 'Aucun résultat',
     noResults:

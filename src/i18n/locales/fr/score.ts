@@ -12,8 +12,8 @@ export const score: Translation<typeof en.score> = {
     later_other: '{{date}} · dans {{count}} nuits',
   },
   bestHours: 'Créneau idéal {{range}}',
-  bestThisWeek: 'Top de la semaine\u00a0: {{day}}, {{total}}',
-  bestThisWeekTonight: 'Top de la semaine\u00a0: ce soir, {{total}}',
+  bestThisWeek: 'Top de la semaine\u00a0: {{day}},\u00a0{{total}}',
+  bestThisWeekTonight: 'Top de la semaine\u00a0: ce soir,\u00a0{{total}}',
   part: { moon: 'Lune', cloud: 'Nuages', glow: 'Halo', darkHours: 'Nuit' },
   partSpoken: '{{part}}\u00a0: {{value}} sur 25. {{fact}}',
   fact: {

@@ -12,6 +12,7 @@ export const tonight: Translation<typeof en.tonight> = {
   showMore: 'Voir plus de lieux',
   thisWeekend: 'Ce week-end',
   darkLand: {
+    offset: '{{distance}} direction {{direction}}',
     title: 'Zone sombre la plus proche',
     here: 'Vous êtes en zone sombre',
     note: 'Estimation par satellite. Accès non vérifié.',

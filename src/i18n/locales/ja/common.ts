@@ -8,7 +8,6 @@ export const common: Translation<typeof en.common> = {
   clear: '消去',
   close: '閉じる',
   delete: '削除',
-  done: '完了',
   loading: '読み込み中',
   openSystemSettings: '端末の設定を開く',
   retry: '再試行',
@@ -30,6 +29,7 @@ export const common: Translation<typeof en.common> = {
     point: '地点',
   },
   search: {
+    shortLabel: '検索',
     label: '公園や市町村を検索',
     noResultsTitle: '見つかりません',
     noResults:

@@ -12,6 +12,7 @@ export const tonight: Translation<typeof en.tonight> = {
   showMore: 'さらに表示',
   thisWeekend: '今週末',
   darkLand: {
+    offset: '{{direction}}へ{{distance}}',
     title: '最寄りの暗いエリア',
     here: 'ここは暗いエリアです',
     note: '衛星データからの推定です。立ち入りの可否は未確認です。',
