@@ -6,6 +6,7 @@ from duskline.config import Settings
 from duskline.database import get_conninfo, get_database_url
 from duskline.migrate import apply_migrations, create_database_if_missing, exit_on_database_error
 
+LIMIT_NAMES = {"cold_cell_limit_per_hour", "open_meteo_daily_quota", "rate_limit_per_minute"}
 UNLIMITED = 10**9
 
 
@@ -16,9 +17,7 @@ def create_sample_settings(settings: Settings, schema: str) -> Settings:
     the same database. Limits are lifted unless the environment sets them.
     """
     url = get_database_url(settings).update_query_dict({"options": f"-csearch_path={schema}"})
-    limits = dict.fromkeys(
-        {"open_meteo_daily_quota", "rate_limit_per_minute"} - settings.model_fields_set, UNLIMITED
-    )
+    limits = dict.fromkeys(LIMIT_NAMES - settings.model_fields_set, UNLIMITED)
     return settings.model_copy(
         update={
             "database_url": SecretStr(url.render_as_string(hide_password=False)),

@@ -36,6 +36,7 @@ class Settings(BaseSettings):
     # The app abandons a request after 10 s, so the upper bound leaves time to answer 503.
     upstream_wait_seconds: float = Field(default=8, gt=0, le=8)
     rate_limit_per_minute: int = Field(default=300, gt=0)
+    cold_cell_limit_per_hour: int = Field(default=1_000, gt=0)
     response_cache_megabytes: int = Field(default=64, gt=0)
     schedule_interval_seconds: int = Field(default=60, gt=0)
     access_log: bool = False

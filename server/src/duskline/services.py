@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import async_sessionmaker
 
 from duskline.alerts.service import AlertService, create_alerts_feed
 from duskline.aurora.service import AuroraService, create_aurora_feed
+from duskline.cache.cold_key_limit import ColdKeyLimit
 from duskline.cache.refresher import Refresher
 from duskline.cache.service import FeedCache
 from duskline.config import Settings
@@ -47,7 +48,12 @@ async def open_services(
         http_client = await stack.enter_async_context(create_http_client(transport))
         monitor = FeedMonitor(sessions, settings)
         stack.push_async_callback(monitor.close)
-        cache = FeedCache(sessions, Refresher(sessions, monitor), settings.upstream_wait_seconds)
+        cache = FeedCache(
+            sessions,
+            Refresher(sessions, monitor),
+            ColdKeyLimit(settings.cold_cell_limit_per_hour),
+            settings.upstream_wait_seconds,
+        )
         stack.push_async_callback(cache.close)
 
         park_region_ids = frozenset(park.region_id for park in load_parks().values())

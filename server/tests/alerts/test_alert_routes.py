@@ -109,6 +109,7 @@ def test_a_failed_later_page_keeps_the_previous_alerts(start_api, upstream, data
         {"status_code": 403, "json": {"error": {"code": "API_KEY_INVALID", "message": "Invalid"}}},
         {"status_code": 502, "text": "<html>Bad gateway</html>"},
         {"json": build_envelope([{"uuid": "1"}, {"uuid": "2"}])},
+        {"json": build_envelope([], total_count=627)},
         {"json": {"total": "0", "data": [], "errors": ["Search failed"]}},
     ],
 )

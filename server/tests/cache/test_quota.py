@@ -6,6 +6,7 @@ from dev.harness import list_region_ids
 from duskline.clock import get_current_time
 from duskline.parks.catalog import get_park_by_code
 from tests.support.jobs import run_job
+from tests.support.requests import count_available_cells
 
 
 class Clock:
@@ -19,11 +20,6 @@ def clock(monkeypatch):
     frozen_clock = Clock()
     monkeypatch.setattr("duskline.cache.refresher.get_current_time", lambda: frozen_clock.now)
     return frozen_clock
-
-
-def count_available_cells(api, region_ids, feeds="forecast"):
-    response = api.get("/forecasts", params={"regionIds": ",".join(region_ids), "feeds": feeds})
-    return sum(cell["status"] == "ok" for cell in response.json().get("cells", []))
 
 
 def test_processes_and_feeds_share_one_counter(start_api):

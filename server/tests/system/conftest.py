@@ -46,6 +46,7 @@ def environment(upstream_process, database_url, database):
         "NPS_NIGHT_SKY_URL": f"{url}/nsdmap.geojson",
         "AURORA_URL": f"{url}/ovation_aurora_latest.json",
         "RATE_LIMIT_PER_MINUTE": "1000000",
+        "COLD_CELL_LIMIT_PER_HOUR": "1000000",
     }
 
 

@@ -15,7 +15,7 @@ MAX_PENDING_KEY_COUNT = 5_000
 
 
 class RefreshQueue:
-    """Runs one fetch at a time, which is all that Open-Meteo's free tier allows an address."""
+    """Runs one fetch at a time, because Open-Meteo limits an address's concurrent requests."""
 
     def __init__(self, feed: AnyFeed, refresher: Refresher) -> None:
         self._feed = feed

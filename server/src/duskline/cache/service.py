@@ -6,6 +6,7 @@ from collections.abc import Collection, Sequence
 from datetime import timedelta
 
 from duskline.cache import repository
+from duskline.cache.cold_key_limit import ColdKeyLimit
 from duskline.cache.feed import AnyFeed, Feed, PayloadT, Snapshot
 from duskline.cache.queue import RefreshQueue
 from duskline.cache.refresher import Refresher
@@ -18,9 +19,16 @@ REQUESTED_AT_RESOLUTION = timedelta(minutes=10)
 
 
 class FeedCache:
-    def __init__(self, sessions: SessionFactory, refresher: Refresher, wait_seconds: float) -> None:
+    def __init__(
+        self,
+        sessions: SessionFactory,
+        refresher: Refresher,
+        cold_key_limit: ColdKeyLimit,
+        wait_seconds: float,
+    ) -> None:
         self._sessions = sessions
         self._refresher = refresher
+        self._cold_key_limit = cold_key_limit
         self._wait_seconds = wait_seconds
         self._queues: dict[str, RefreshQueue] = {}
 
@@ -29,6 +37,7 @@ class FeedCache:
         feed: Feed[PayloadT],
         keys: Sequence[str],
         *,
+        client_key: str = "",
         is_optional: bool = False,
         max_age: timedelta = timedelta.max,
     ) -> dict[str, Snapshot[PayloadT]]:
@@ -36,28 +45,31 @@ class FeedCache:
 
         Stale data is returned at once and refreshed in the background. Missing data, and data
         older than `max_age`, is fetched first. An optional feed is waited for half as long, so
-        that it delays the rest of a response less.
+        that it delays the rest of a response less. If the feed has a quota, `client_key` is
+        charged for the missing keys that are fetched, except the quota's priority keys.
         """
         if not feed.is_enabled or not keys:
             return {}
         deadline = time.monotonic() + self._wait_seconds / (2 if is_optional else 1)
         snapshots, _ = await self._load_snapshots(feed, keys, max_age)
         missing_keys = [key for key in keys if key not in snapshots]
+        limited_keys = [
+            key for key in missing_keys if feed.quota and key not in feed.quota.priority_keys
+        ]
+        reserved_keys = self._cold_key_limit.reserve_keys(client_key, feed, limited_keys)
+        refused_keys = set(limited_keys) - set(reserved_keys)
 
         queue = self._get_queue(feed)
-        refreshes = queue.submit_keys(missing_keys)
+        refreshes = queue.submit_keys(key for key in missing_keys if key not in refused_keys)
         now = get_current_time()
         queue.submit_keys(key for key, snapshot in snapshots.items() if snapshot.expires_at <= now)
         if refreshes:
             await asyncio.wait(refreshes, timeout=deadline - time.monotonic())
+        snapshots |= await self._poll_snapshots(feed, missing_keys, max_age, deadline)
 
-        # A key that is still leased is being fetched, possibly by another process.
-        while missing_keys:
-            new_snapshots, missing_keys = await self._load_snapshots(feed, missing_keys, max_age)
-            snapshots |= new_snapshots
-            if not missing_keys or time.monotonic() >= deadline:
-                break
-            await asyncio.sleep(LEASE_POLL_SECONDS)
+        # Without the refund, retries during an outage would use up the client's limit.
+        failed_count = sum(key not in snapshots for key in reserved_keys)
+        self._cold_key_limit.refund_keys(client_key, feed, failed_count)
         return snapshots
 
     async def get_snapshot(
@@ -102,6 +114,19 @@ class FeedCache:
         if feed.name not in self._queues:
             self._queues[feed.name] = RefreshQueue(feed, self._refresher)
         return self._queues[feed.name]
+
+    async def _poll_snapshots(
+        self, feed: Feed[PayloadT], keys: Sequence[str], max_age: timedelta, deadline: float
+    ) -> dict[str, Snapshot[PayloadT]]:
+        """Load `keys`, waiting until `deadline` for those that any process is still fetching."""
+        snapshots: dict[str, Snapshot[PayloadT]] = {}
+        while keys:
+            new_snapshots, keys = await self._load_snapshots(feed, keys, max_age)
+            snapshots |= new_snapshots
+            if not keys or time.monotonic() >= deadline:
+                break
+            await asyncio.sleep(LEASE_POLL_SECONDS)
+        return snapshots
 
     async def _load_snapshots(
         self, feed: Feed[PayloadT], keys: Sequence[str], max_age: timedelta

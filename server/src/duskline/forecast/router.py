@@ -12,6 +12,7 @@ from duskline.forecast.regions import (
     validate_region_id_list,
 )
 from duskline.forecast.schemas import FeedSelection, ForecastBatch, ForecastCache
+from duskline.http.rate_limit import get_client_key
 
 router = APIRouter()
 
@@ -46,7 +47,9 @@ async def get_forecast(
     feeds: FeedSelection = "forecast,smoke",
 ) -> Response:
     """Hourly weather and smoke for one cell."""
-    render = partial(services.forecast.render_forecast, region_id, feeds)
+    render = partial(
+        services.forecast.render_forecast, region_id, feeds, get_client_key(request.scope)
+    )
     return await cache.render_response(request, render)
 
 
@@ -59,5 +62,7 @@ async def get_forecasts(
     feeds: FeedSelection = "forecast,smoke",
 ) -> Response:
     """The columns that scoring needs for many cells, in request order. 503 if none has data."""
-    render = partial(services.forecast.render_batch, region_ids.split(","), feeds)
+    render = partial(
+        services.forecast.render_batch, region_ids.split(","), feeds, get_client_key(request.scope)
+    )
     return await cache.render_response(request, render)

@@ -47,10 +47,12 @@ class ForecastService:
             MAX_FRAGMENT_COUNT, ttu=lambda _key, fragment, _now: fragment.expires_at
         )
 
-    async def render_forecast(self, region_id: str, selection: FeedSelection) -> RenderedJson:
+    async def render_forecast(
+        self, region_id: str, selection: FeedSelection, client_key: str
+    ) -> RenderedJson:
         has_models = "forecast" in selection and region_id in self._park_region_ids
         cells, models_by_region_id = await asyncio.gather(
-            self._load_cells([region_id], selection),
+            self._load_cells([region_id], selection, client_key),
             self._cache.get_snapshots(
                 self._feeds.models, [region_id] if has_models else [], is_optional=True
             ),
@@ -62,10 +64,10 @@ class ForecastService:
         return render_json(cells[0].build_detailed(models), snapshots)
 
     async def render_batch(
-        self, region_ids: Sequence[str], selection: FeedSelection
+        self, region_ids: Sequence[str], selection: FeedSelection, client_key: str
     ) -> RenderedJson:
         """Render a `ForecastBatch` in the order of `region_ids`."""
-        fragments = await self._get_fragments(region_ids, selection)
+        fragments = await self._get_fragments(region_ids, selection, client_key)
         if not fragments:
             raise create_unavailable_error(selection)
         now = time.monotonic()
@@ -89,7 +91,7 @@ class ForecastService:
             await self._cache.delete_idle_entries(feed, IDLE_PERIOD, self._park_region_ids)
 
     async def _get_fragments(
-        self, region_ids: Sequence[str], selection: FeedSelection
+        self, region_ids: Sequence[str], selection: FeedSelection, client_key: str
     ) -> dict[str, Fragment]:
         fragments = {
             region_id: fragment
@@ -98,21 +100,26 @@ class ForecastService:
         }
         missing_ids = [id_ for id_ in dict.fromkeys(region_ids) if id_ not in fragments]
         if missing_ids:
-            for cell in await self._load_cells(missing_ids, selection):
+            for cell in await self._load_cells(missing_ids, selection, client_key):
                 snapshots = list_requested_snapshots(cell, selection)
                 rendered = render_json(cell.build_compact(), snapshots)
                 fragment = Fragment(rendered.body, time.monotonic() + rendered.ttl_seconds)
                 fragments[cell.region_id] = self._fragments[cell.region_id, selection] = fragment
         return fragments
 
-    async def _load_cells(self, region_ids: Sequence[str], selection: FeedSelection) -> list[Cell]:
+    async def _load_cells(
+        self, region_ids: Sequence[str], selection: FeedSelection, client_key: str
+    ) -> list[Cell]:
         """Return the cells that have their primary feed. Smoke is optional beside the forecast."""
         has_forecast = "forecast" in selection
         forecasts, smokes = await asyncio.gather(
-            self._cache.get_snapshots(self._feeds.forecast, region_ids if has_forecast else []),
+            self._cache.get_snapshots(
+                self._feeds.forecast, region_ids if has_forecast else [], client_key=client_key
+            ),
             self._cache.get_snapshots(
                 self._feeds.smoke,
                 region_ids if "smoke" in selection else [],
+                client_key=client_key,
                 is_optional=has_forecast,
             ),
         )

@@ -57,7 +57,8 @@ def parse_page(record_type: type[RecordT], body: bytes) -> Page[RecordT]:
     for item in envelope.data:
         with suppress(ValidationError):
             records.append(record_type.model_validate(item))
-    # A changed format or a reported error must not be mistaken for an empty result.
+    # A changed format or a reported error must not be mistaken for an empty result. A page of
+    # one invalid record is accepted, since that is too few to indicate a changed format.
     if not records and (len(envelope.data) > 1 or envelope.errors):
         raise ValueError(f"none of the page's {len(envelope.data)} records is valid")
     return Page(records, len(envelope.data), envelope.total)
@@ -94,6 +95,8 @@ class NpsClient:
             )
             record_by_id |= {record.id: record for record in page.records}
             received_count += page.received_count
+            if not received_count and page.total_count:
+                raise UpstreamError(f"{path} reports {page.total_count} records and returns none")
             if not page.received_count or received_count >= page.total_count:
                 return list(record_by_id.values())
         raise UpstreamError(f"{path} has more than {MAX_PAGE_COUNT} pages")
