@@ -5,6 +5,7 @@ import { Button, View } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
 import type { RootStackParams } from '@/navigation/routes';
+import { createFakeDisplay } from '@test/support/fakes/display';
 import { createFakeMotion } from '@test/support/fakes/motion';
 import { renderScreen } from '@test/support/renderScreen';
 import { BEFORE_DAWN_MS } from '@test/support/skyChart';
@@ -44,7 +45,8 @@ async function renderChart(
   params: Partial<RootStackParams['SkyChart']> = {},
 ) {
   const motion = createFakeMotion(hasSensors);
-  const runtime = await openTestRuntime({ motion }, { ...createTestWorld(), nowMs: BEFORE_DAWN_MS });
+  const display = createFakeDisplay();
+  const runtime = await openTestRuntime({ motion, display }, { ...createTestWorld(), nowMs: BEFORE_DAWN_MS });
   jest.useFakeTimers();
   renderScreen(runtime, () => (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -80,7 +82,7 @@ async function renderChart(
       act(() => jest.advanceTimersByTime(100));
     }
   }
-  return { ...runtime, motion, pointPhone };
+  return { ...runtime, motion, display, pointPhone };
 }
 
 const readAntaresStyle = () =>
@@ -147,6 +149,15 @@ test('the sensors stop when the chart is closed', async () => {
   expect(motion.isRunning()).toBe(false);
 });
 
+test('the screen stays awake only while the chart follows the phone', async () => {
+  const { display } = await renderChart({ hasSensors: true });
+  expect(display.wakeLockTags.size).toBe(1);
+
+  fireEvent.press(screen.getByRole('switch', { name: 'Follow the phone' }));
+
+  expect(display.wakeLockTags.size).toBe(0);
+});
+
 test('a screen reader steps the time by 10 minutes', async () => {
   await renderChart({ hasSensors: false });
 
@@ -155,6 +166,20 @@ test('a screen reader steps the time by 10 minutes', async () => {
   });
 
   expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: /^3:50\sAM$/ });
+});
+
+test.each([
+  ['southern cross', 'Crux'],
+  ['the plough', 'Ursa Major'],
+  ['Little Dipper', 'Ursa Minor'],
+  ['north star', 'Polaris'],
+])('the search for "%s" finds %s', async (query, expectedName) => {
+  await renderChart({ hasSensors: false });
+  fireEvent.press(screen.getByRole('button', { name: 'Find something in the sky' }));
+
+  fireEvent.changeText(screen.getByLabelText('Search the sky'), query);
+
+  expect(screen.getByRole('button', { name: new RegExp(`^${expectedName}`) })).toBeOnTheScreen();
 });
 
 test('an unknown target and an impossible time open the plain chart', async () => {

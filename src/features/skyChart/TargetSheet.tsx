@@ -1,6 +1,7 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { IconName } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Sheet } from '@/components/Sheet';
@@ -11,6 +12,7 @@ import { getSkyCatalog } from '@/data/sky/skyCatalog';
 import type { Night } from '@/domain/astronomy/types';
 import type { Place } from '@/domain/place';
 import { computeSkyList } from '@/domain/sky/skyList';
+import type { TargetId } from '@/domain/sky/types';
 import {
   isAboveHorizon,
   type ListedTarget,
@@ -31,20 +33,34 @@ interface TargetRow extends ListedTarget {
 }
 
 const ICON_BY_CATEGORY = {
-  highlights: 'planet-outline',
   stars: 'star-outline',
   constellations: 'analytics-outline',
   sights: 'sparkles-outline',
 } as const;
 
-/** What is above the horizon comes first. A sight is also found by its designation, such as "M31". */
+const ALIAS_KEY_BY_TARGET: Partial<Record<TargetId, 'crux' | 'ursaMajor' | 'ursaMinor' | 'polaris'>> = {
+  'constellation:Cru': 'crux',
+  'constellation:UMa': 'ursaMajor',
+  'constellation:UMi': 'ursaMinor',
+  'star:11767': 'polaris',
+};
+
+function getIcon({ targetId, category }: ListedTarget): IconName {
+  if (category !== 'highlights') return ICON_BY_CATEGORY[category];
+  if (targetId === 'moon') return 'moon-outline';
+  return targetId.startsWith('planet:') ? 'planet-outline' : 'sparkles-outline';
+}
+
+/** What is above the horizon comes first. A row is also found by an alias, or a designation such as "M31". */
 function listRows(localizer: Localizer, place: Place, night: Night, timeMs: number): TargetRow[] {
   const catalog = getSkyCatalog();
   const { items } = computeSkyList({ place, score: { night }, catalog, nowMs: timeMs });
   const rows = listTargets(place, timeMs, catalog, items).map((target) => {
     const name = describeTargetName(localizer, target.targetId, catalog) ?? '';
     const designation = catalog.sights.find(({ id }) => `sight:${id}` === target.targetId)?.designation ?? '';
-    return { ...target, name, searchText: splitWords(`${name} ${designation}`).join('') };
+    const aliasKey = ALIAS_KEY_BY_TARGET[target.targetId];
+    const aliases = aliasKey ? localizer.t(`skyChart.list.aliases.${aliasKey}`) : '';
+    return { ...target, name, searchText: splitWords(`${name} ${designation} ${aliases}`).join('') };
   });
   return [...rows.filter(isAboveHorizon), ...rows.filter((row) => !isAboveHorizon(row))];
 }
@@ -88,7 +104,7 @@ export function TargetSheet({ place, night, timeMs, onSelect, onClose }: TargetS
         {matchingRows.map((row) => (
           <ListRow
             key={row.targetId}
-            icon={row.targetId === 'moon' ? 'moon-outline' : ICON_BY_CATEGORY[row.category]}
+            icon={getIcon(row)}
             title={row.name}
             subtitle={describePosition(localizer, row)}
             onPress={() => onSelect(row.targetId)}

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useId, useState } from 'react';
 
 import type { Place } from '@/domain/place';
 import { getDeclinationDegrees } from '@/domain/skyChart/declination';
@@ -15,9 +15,15 @@ export interface Motion {
   toggleFollowing(): void;
 }
 
-/** Feeds the phone's orientation to `controller`, only while the screen is in front and the app in the foreground. */
+const ignoreError = (): void => undefined;
+
+/**
+ * Feeds the phone's orientation to `controller`, only while the screen is in front and the app in the foreground.
+ * It holds a wake lock meanwhile, because pointing the phone does not reset the screen timeout.
+ */
 export function useMotion(controller: ChartController, { lat, lon }: Place): Motion {
-  const { motion, clock } = useServices();
+  const { motion, clock, display } = useServices();
+  const wakeLockTag = useId();
   const isForeground = useEnvironment((state) => state.isForeground);
   const [hasSensors, setHasSensors] = useState<boolean | null>(null);
   const [isEnabled, setIsEnabled] = useState(true);
@@ -34,11 +40,14 @@ export function useMotion(controller: ChartController, { lat, lon }: Place): Mot
       const unsubscribe = motion.subscribe((orientation) =>
         controller.setSensorOrientation(addHeading(orientation, declinationDegrees)),
       );
+      // If the system refuses, the chart still works until the usual screen timeout.
+      display.acquireWakeLock(wakeLockTag).catch(ignoreError);
       return () => {
         unsubscribe();
+        display.releaseWakeLock(wakeLockTag).catch(ignoreError);
         controller.setSensorOrientation(null);
       };
-    }, [motion, clock, controller, lat, lon, isFollowing, isForeground]),
+    }, [motion, clock, display, wakeLockTag, controller, lat, lon, isFollowing, isForeground]),
   );
 
   return { hasSensors, isFollowing, toggleFollowing: () => setIsEnabled(!isEnabled) };

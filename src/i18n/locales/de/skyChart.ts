@@ -47,6 +47,12 @@ export const skyChart: Translation<typeof en.skyChart> = {
       constellations: 'Sternbilder',
       sights: 'Fernglas',
     },
+    aliases: {
+      crux: 'Südkreuz',
+      ursaMajor: 'Großer Wagen',
+      ursaMinor: 'Kleiner Wagen',
+      polaris: 'Nordstern, Polarstern',
+    },
     noResults:
       'Nichts passt zu „{{query}}“. Versuche es mit einem Planeten, einem hellen Stern oder einem Sternbild.',
   },

@@ -50,6 +50,13 @@ export const skyChart = {
       constellations: 'Constellations',
       sights: 'Binoculars',
     },
+    // Never shown: the search also finds these objects by the everyday names listed here.
+    aliases: {
+      crux: 'The Southern Cross',
+      ursaMajor: 'The Plough, Big Dipper, Great Bear',
+      ursaMinor: 'The Little Dipper, Little Bear',
+      polaris: 'The North Star, Pole Star',
+    },
     noResults: 'Nothing matches “{{query}}”. Try a planet, a bright star or a constellation.',
   },
 } as const;

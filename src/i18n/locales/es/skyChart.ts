@@ -48,6 +48,12 @@ export const skyChart: Translation<typeof en.skyChart> = {
       constellations: 'Constel.',
       sights: 'Binoculares',
     },
+    aliases: {
+      crux: 'Cruz del Sur',
+      ursaMajor: 'El Carro, Carro Mayor',
+      ursaMinor: 'Carro Menor',
+      polaris: 'Estrella Polar, Estrella del Norte',
+    },
     noResults:
       'Nada coincide con «{{query}}». Prueba con un planeta, una estrella brillante o una constelación.',
   },

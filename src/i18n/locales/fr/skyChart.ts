@@ -49,6 +49,12 @@ export const skyChart: Translation<typeof en.skyChart> = {
       constellations: 'Constellations',
       sights: 'Jumelles',
     },
+    aliases: {
+      crux: 'Croix du Sud',
+      ursaMajor: 'Grande Casserole, Grand Chariot',
+      ursaMinor: 'Petite Casserole, Petit Chariot',
+      polaris: 'Étoile polaire, Étoile du Nord',
+    },
     noResults:
       'Rien ne correspond à «\u00a0{{query}}\u00a0». Essayez une planète, une étoile brillante ou une constellation.',
   },

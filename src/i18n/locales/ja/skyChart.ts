@@ -41,6 +41,12 @@ export const skyChart: Translation<typeof en.skyChart> = {
     search: '天体を検索',
     categoryLabel: '天体の種類',
     category: { highlights: '注目', stars: '恒星', constellations: '星座', sights: '双眼鏡' },
+    aliases: {
+      crux: '南十字星',
+      ursaMajor: '北斗七星',
+      ursaMinor: '小北斗七星',
+      polaris: '北極星、ポラリス',
+    },
     noResults: '「{{query}}」に一致する天体はありません。惑星、明るい星、星座の名前でお試しください。',
   },
 };
