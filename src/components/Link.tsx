@@ -8,7 +8,7 @@ import { Text, type TextProps } from './Text';
 import { useFailureToast } from './Toast';
 import { Touchable } from './Touchable';
 
-interface LinkProps extends Pick<TextProps, 'variant' | 'tone' | 'isEnglish' | 'isCentered'> {
+interface LinkProps extends Pick<TextProps, 'variant' | 'tone' | 'isEnglish' | 'isCentered' | 'maxScale'> {
   url: string;
   label: string;
 }

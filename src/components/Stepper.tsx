@@ -12,6 +12,8 @@ interface StepperProps {
   nextLabel: string;
   hasPrevious: boolean;
   hasNext: boolean;
+  /** Limits the title's growth where space is short. */
+  maxScale?: number;
   onStep(step: -1 | 1): void;
 }
 
@@ -22,6 +24,7 @@ export function Stepper({
   nextLabel,
   hasPrevious,
   hasNext,
+  maxScale,
   onStep,
 }: StepperProps): ReactElement {
   const [hasStepped, setHasStepped] = useState(false);
@@ -41,7 +44,7 @@ export function Stepper({
         disabled={!hasPrevious}
         onPress={() => handleStep(-1)}
       />
-      <Text variant="name" role="heading" isCentered style={styles.title}>
+      <Text variant="name" role="heading" maxScale={maxScale} isCentered style={styles.title}>
         {title}
       </Text>
       <IconButton

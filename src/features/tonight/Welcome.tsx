@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { ListRow } from '@/components/ListRow';
@@ -13,17 +13,21 @@ import { SPACING } from '@/theme/metrics';
 
 import { useLocateAction } from './useLocateAction';
 
+/** On a shorter screen the logo would push the buttons out of view. */
+const MIN_LOGO_SCREEN_HEIGHT = 740;
+
 /** The first run: says why location helps before the system asks for it. */
 export function Welcome(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const hasRoomForLogo = useWindowDimensions().height >= MIN_LOGO_SCREEN_HEIGHT;
   const locateAction = useLocateAction((outcome) => {
     if (outcome !== 'located') navigation.navigate('Origin', { problem: outcome });
   });
   return (
     <Screen header={<BrandBar />}>
       <View style={styles.introduction}>
-        <Logo size={120} />
+        {hasRoomForLogo && <Logo size={120} />}
         <Text variant="title" role="heading" isCentered>
           {t('origin.welcome.title')}
         </Text>
