@@ -68,6 +68,7 @@ export function DarkLandCard({ origin, nightDate }: DarkLandCardProps): ReactEle
     queryKey: ['darkLand', origin.id],
     queryFn: () => catalog.findNearestDarkLand(origin),
   });
+  const hasDarkness = useNightScore(origin, nightDate).night.darkness !== null;
   if (!darkLand) return null;
 
   const isHere = darkLand.distanceKm === 0;
@@ -88,7 +89,7 @@ export function DarkLandCard({ origin, nightDate }: DarkLandCardProps): ReactEle
           <DarkOriginNote origin={origin} nightDate={nightDate} />
         ) : (
           <Text variant="caption" tone="textMuted">
-            {t('tonight.darkLand.note')}
+            {t(hasDarkness ? 'tonight.darkLand.note' : 'tonight.darkLand.noDarkness')}
           </Text>
         )}
       </View>

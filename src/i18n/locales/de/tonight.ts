@@ -16,6 +16,7 @@ export const tonight: Translation<typeof en.tonight> = {
     title: 'Nächste dunkle Gegend',
     here: 'Du bist in dunkler Gegend',
     note: 'Satellitenschätzung. Zugang nicht geprüft.',
+    noDarkness: 'Ohne Stadtlicht, aber in dieser Nacht wird es nicht ganz dunkel.',
     limitedBy: 'Der Himmel ist hier schon dunkel. {{limit}}.',
     unlimited: 'Der Himmel ist hier schon dunkel und erreicht in dieser Nacht {{total}} Punkte.',
   },

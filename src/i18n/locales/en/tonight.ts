@@ -13,6 +13,7 @@ export const tonight = {
     title: 'Nearest dark land',
     here: 'You’re on dark land',
     note: 'Satellite estimate. Access not checked.',
+    noDarkness: 'Free of town lights, but this night has no true darkness.',
     limitedBy: 'The sky here is already dark. {{limit}}.',
     unlimited: 'The sky here is already dark, and scores {{total}} for this night.',
   },

@@ -16,6 +16,7 @@ export const tonight: Translation<typeof en.tonight> = {
     title: 'Zona oscura más cercana',
     here: 'Estás en una zona oscura',
     note: 'Estimación por satélite. Acceso sin comprobar.',
+    noDarkness: 'Sin luces urbanas, pero esta noche no hay oscuridad total.',
     limitedBy: 'Aquí el cielo ya es oscuro. {{limit}}.',
     unlimited: 'Aquí el cielo ya es oscuro, y la noche obtiene {{total}} puntos.',
   },

@@ -16,6 +16,7 @@ export const tonight: Translation<typeof en.tonight> = {
     title: 'Zone sombre la plus proche',
     here: 'Vous êtes en zone sombre',
     note: 'Estimation par satellite. Accès non vérifié.',
+    noDarkness: 'Loin des lumières, mais sans nuit noire à cette date.',
     limitedBy: 'Ici, le ciel est déjà sombre. {{limit}}.',
     unlimited: 'Ici, le ciel est déjà sombre et obtient {{total}} pour cette nuit.',
   },

@@ -16,6 +16,7 @@ export const tonight: Translation<typeof en.tonight> = {
     title: '最寄りの暗いエリア',
     here: 'ここは暗いエリアです',
     note: '衛星データからの推定です。立ち入りの可否は未確認です。',
+    noDarkness: '街明かりはありませんが、この夜は暗夜になりません。',
     limitedBy: 'ここの空は十分に暗いです。{{limit}}。',
     unlimited: 'ここの空は十分に暗く、この夜のスコアは{{total}}点です。',
   },
