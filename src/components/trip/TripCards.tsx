@@ -15,7 +15,7 @@ import { Panel } from '../Panel';
 import { PlaceScoreRow } from '../score/PlaceScoreRow';
 import { Text } from '../Text';
 import { TripCardFooter } from './TripCardFooter';
-import { describeOutlook, describeTripHeading } from './tripText';
+import { describeTripOutlook, describeTripHeading } from './tripText';
 
 const MAX_CARD_COUNT = 3;
 
@@ -31,7 +31,7 @@ function TripCard({ place, trip }: Pick<SavedTrip, 'place' | 'trip'>): ReactElem
       <PlaceScoreRow
         place={place}
         score={score}
-        subtitle={describeOutlook(localizer, score)}
+        subtitle={describeTripOutlook(localizer, score)}
         accessory={<Icon name="chevron-forward" tone="accent" />}
         onPress={() => navigation.navigate('Night', { placeId: place.id, nightDate })}
       />

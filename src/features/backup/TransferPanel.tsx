@@ -86,7 +86,7 @@ export function TransferPanel({
       </View>
       {state.status !== 'idle' && <Divider />}
       {outcomeLines && <Outcome lines={outcomeLines} isFailure={state.status === 'failed'} />}
-      {state.status === 'running' ? (
+      {state.status === 'running' && (
         <>
           <Progress
             label={t(`backup.${kind}.running`, { percent: formatPercent(state.percent) })}
@@ -95,8 +95,11 @@ export function TransferPanel({
           <Text variant="caption" tone="textMuted">
             {t('backup.keepOpen')}
           </Text>
-          <Button variant="secondary" label={t('common.cancel')} onPress={cancel} />
         </>
+      )}
+      {/* One element in both states, so that it keeps the screen reader's focus. */}
+      {state.status === 'running' ? (
+        <Button variant="secondary" label={t('common.cancel')} onPress={cancel} />
       ) : (
         <Button
           variant={kind === 'export' ? 'primary' : 'secondary'}

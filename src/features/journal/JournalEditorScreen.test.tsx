@@ -17,7 +17,10 @@ test('a new entry starts with the route’s place and night, and shows that nigh
 test('an unknown place still lets the user write', async () => {
   renderScreen(await openTestRuntime(), JournalEditorScreen, { placeId: 'deleted' });
 
-  expect(await screen.findByText('Choose a place')).toBeOnTheScreen();
+  fireEvent.changeText(await screen.findByLabelText('Notes'), 'M31');
+
+  expect(await screen.findByText('Kept as a draft')).toBeOnTheScreen();
+  expect(screen.getByText('Choose a place')).toBeOnTheScreen();
 });
 
 test('the counter takes an emoji as one character', async () => {

@@ -30,15 +30,16 @@ export function OptionsMenu({ saved, onRename, onDelete }: OptionsMenuProps): Re
   const { place } = saved;
   const isHome = useSetting('homePlaceId') === place.id;
   // The slider follows the finger without waiting for each write.
-  const [threshold, setThreshold] = useState(saved.threshold);
+  const [selectedThreshold, setSelectedThreshold] = useState<number | null>(null);
+  const threshold = selectedThreshold ?? saved.threshold;
   const { mutate: runWrite, isError } = useMutation({
     mutationFn: (write: () => Promise<void>) => write(),
-    onError: () => setThreshold(saved.threshold),
+    onError: () => setSelectedThreshold(null),
   });
   const thresholdText = t('saved.options.thresholdValue', { threshold });
 
   function changeThreshold(value: number): void {
-    setThreshold(value);
+    setSelectedThreshold(value);
     runWrite(() => runtime.saved.save(place, { threshold: value }));
   }
 

@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
+import { useToast } from '@/components/Toast';
 import type { Place } from '@/domain/place';
 import { describePlaceName } from '@/i18n/placeText';
 import { useLocalizer, useRuntime } from '@/state/RuntimeContext';
@@ -44,9 +44,17 @@ function RenameForm({ place, onDone, onCancel }: StepProps): ReactElement {
 }
 
 function DeleteConfirmation({ place, onDone, onCancel }: StepProps): ReactElement {
-  const { t } = useTranslation();
+  const localizer = useLocalizer();
+  const { t } = localizer;
   const { saved } = useRuntime();
-  const { mutate, isPending, isError } = useMutation({ mutationFn: saved.remove, onSuccess: onDone });
+  const showToast = useToast();
+  const { mutate, isPending, isError } = useMutation({
+    mutationFn: saved.remove,
+    onSuccess() {
+      onDone();
+      showToast(t('saved.delete.done', { place: describePlaceName(localizer, place) }));
+    },
+  });
   return (
     <>
       <Text tone="textMuted">{t('saved.delete.message')}</Text>

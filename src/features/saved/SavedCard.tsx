@@ -7,7 +7,7 @@ import { Divider, Panel } from '@/components/Panel';
 import { PlaceScoreRow } from '@/components/score/PlaceScoreRow';
 import { Text } from '@/components/Text';
 import { TripCardFooter } from '@/components/trip/TripCardFooter';
-import { describeOutlook, describeTripHeading } from '@/components/trip/tripText';
+import { describeTripOutlook, describeTripHeading } from '@/components/trip/tripText';
 import { DAYS_PER_WEEK } from '@/domain/planning/calendar';
 import { findBestNight } from '@/domain/scoring/bestNight';
 import { joinFacts } from '@/i18n/joinText';
@@ -61,7 +61,7 @@ export const SavedCard = memo(function SavedCard({
           score={score}
           subtitle={joinFacts(
             isHome ? t('saved.home') : place.kind === 'userSpot' && describePlaceKind(localizer, place),
-            trip ? describeOutlook(localizer, score) : weekSummary,
+            trip ? describeTripOutlook(localizer, score) : weekSummary,
           )}
           accessory={<></>}
           style={styles.place}

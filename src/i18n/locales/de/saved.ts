@@ -35,6 +35,7 @@ export const saved: Translation<typeof en.saved> = {
   delete: {
     title: '„{{place}}“ löschen?',
     message: 'Erinnerungen und Ausflug entfallen. Deine Tagebucheinträge bleiben erhalten.',
+    done: '„{{place}}“ gelöscht.',
   },
   reminder: {
     on: 'Ab {{threshold}} Punkten erinnern',

@@ -33,6 +33,7 @@ export const saved = {
   delete: {
     title: 'Delete {{place}}?',
     message: 'Its reminders and trip are cancelled. Your journal entries stay.',
+    done: 'Deleted {{place}}.',
   },
   reminder: {
     on: 'Remind me at {{threshold}} or more',

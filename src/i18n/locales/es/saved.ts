@@ -34,6 +34,7 @@ export const saved: Translation<typeof en.saved> = {
   delete: {
     title: '¿Eliminar «{{place}}»?',
     message: 'Se cancelarán sus recordatorios y su viaje. Las entradas de tu diario se conservan.',
+    done: 'Se eliminó «{{place}}».',
   },
   reminder: {
     on: 'Avisarme con {{threshold}} o más',

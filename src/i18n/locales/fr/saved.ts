@@ -34,6 +34,7 @@ export const saved: Translation<typeof en.saved> = {
   delete: {
     title: 'Supprimer «\u00a0{{place}}\u00a0»\u00a0?',
     message: 'Ses rappels et sa sortie seront annulés. Les entrées du journal sont conservées.',
+    done: 'Lieu supprimé\u00a0: {{place}}.',
   },
   reminder: {
     on: 'Rappel à partir de {{threshold}}',

@@ -34,6 +34,7 @@ export const saved: Translation<typeof en.saved> = {
   delete: {
     title: '「{{place}}」を削除しますか？',
     message: '通知と遠征の予定は取り消されます。日誌の記録は残ります。',
+    done: '「{{place}}」を削除しました。',
   },
   reminder: {
     on: '{{threshold}}点以上で通知',
