@@ -50,9 +50,9 @@ def test_park_on_an_island_that_the_outline_omits_stays_in_position(geography):
 
 
 def test_committed_tables_are_well_formed():
-    rows, rejections = read_park_tables(Paths().park_tables_directory)
+    rows, errors = read_park_tables(Paths().park_tables_directory)
 
-    assert rejections == []
+    assert errors == []
     assert len({row.id for row in rows}) == len(rows) > 3000
 
 

@@ -2,6 +2,7 @@ import numpy as np
 import pytest
 from PIL import Image
 
+from duskline_pipeline.csv_rows import read_rows
 from duskline_pipeline.errors import PipelineError
 from duskline_pipeline.paths import Paths
 from duskline_pipeline.sky import celestial
@@ -17,7 +18,6 @@ from duskline_pipeline.sky.tables import (
     ShowerRow,
     SightRow,
     StarNameRow,
-    read_rows,
 )
 
 TABLES_DIRECTORY = Paths().tables_directory / "sky"
@@ -53,7 +53,7 @@ def test_invalid_row_is_reported_with_its_line(tmp_path):
     text = (TABLES_DIRECTORY / path.name).read_text(encoding="utf-8")
     path.write_text(text.replace("lyrids,24,", "lyrids,35,"), encoding="utf-8")
 
-    with pytest.raises(PipelineError, match=r"(?s)showers\.csv, line 3:.*peak_longitude_deg"):
+    with pytest.raises(PipelineError, match=r"showers\.csv:3:.*peak_longitude_deg"):
         read_rows(path, ShowerRow)
 
 

@@ -5,7 +5,7 @@ from pvlib.location import lookup_altitude
 from duskline_pipeline.catalog.park_names import ParkIndex, remove_designation
 from duskline_pipeline.catalog.place import Place
 from duskline_pipeline.catalog.regions import get_region_code
-from duskline_pipeline.catalog.tables import ParkRow, Rejection, read_park_tables
+from duskline_pipeline.catalog.tables import ParkRow, read_park_tables
 from duskline_pipeline.catalog.validation import validate_rows
 from duskline_pipeline.geography import Geography, find_time_zone
 from duskline_pipeline.geonames import GeoName, load_australian_features
@@ -18,18 +18,18 @@ PARK_PROMINENCE = 30_000
 OBSERVED_TIME_ZONES = {"us-gumo": "America/Denver"}
 
 
-def load_park_rows(paths: Paths, geography: Geography) -> tuple[list[ParkRow], list[Rejection]]:
-    """Return the valid rows, and the rejected rows of the tables.
+def load_park_rows(paths: Paths, geography: Geography) -> tuple[list[ParkRow], list[str]]:
+    """Return the valid rows, and one error message for each rejected row of the tables.
 
     A GeoNames park that fails validation is dropped without a rejection, since no table has it.
     """
-    table_rows, format_rejections = read_park_tables(paths.park_tables_directory)
+    table_rows, format_errors = read_park_tables(paths.park_tables_directory)
     australian_rows = select_australian_parks(
         load_australian_features(paths.cache_directory), table_rows
     )
     rows, rejections = validate_rows(table_rows + australian_rows, geography)
     table_ids = {row.id for row in table_rows}
-    return rows, format_rejections + [item for item in rejections if item.row_id in table_ids]
+    return rows, format_errors + [str(item) for item in rejections if item.row_id in table_ids]
 
 
 def select_australian_parks(features: list[GeoName], table_rows: list[ParkRow]) -> list[ParkRow]:

@@ -36,8 +36,8 @@ def build_catalog(paths: Paths) -> dict[str, Dataset]:
 
 
 def require_valid_rows(paths: Paths, geography: Geography) -> list[ParkRow]:
-    rows, rejections = load_park_rows(paths, geography)
-    if rejections:
-        lines = [*map(str, rejections), f"Rejected rows in the park tables: {len(rejections)}"]
+    rows, errors = load_park_rows(paths, geography)
+    if errors:
+        lines = [*errors, f"Errors in the park tables: {len(errors)}"]
         raise PipelineError("\n".join(lines))
     return rows

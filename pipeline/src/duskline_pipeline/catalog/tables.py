@@ -1,20 +1,22 @@
 """The park tables: one CSV file per country, named by its ISO 3166-1 alpha-2 code."""
 
 import csv
+import re
 from collections.abc import Iterable
-from dataclasses import dataclass
 from pathlib import Path
 
-from pydantic import BaseModel, ConfigDict, Field, ValidationError
+from pydantic import BaseModel, ConfigDict, Field
 
 from duskline_pipeline.catalog.place import DarkSkyCategory, ParkKind
-from duskline_pipeline.errors import format_field_errors
+from duskline_pipeline.csv_rows import parse_rows
 
-EXTRA_VALUES_KEY = "extra_values"
+TABLE_FILE_NAME = re.compile(r"[A-Z]{2}\.csv")
 
 
 class ParkRow(BaseModel):
-    model_config = ConfigDict(frozen=True, extra="forbid", str_strip_whitespace=True)
+    model_config = ConfigDict(
+        frozen=True, extra="forbid", str_strip_whitespace=True, allow_inf_nan=False
+    )
 
     country_code: str = Field(pattern=r"^[A-Z]{2}$")
     id: str = Field(pattern=r"^[a-z]{2}(-[a-z0-9]+)+$")
@@ -35,28 +37,18 @@ class ParkRow(BaseModel):
         return {language: name for language, name in names.items() if name}
 
 
-@dataclass(frozen=True)
-class Rejection:
-    row_id: str
-    cause: str
-
-    def __str__(self) -> str:
-        return f"{self.row_id}: {self.cause}"
-
-
-def read_park_tables(directory: Path) -> tuple[list[ParkRow], list[Rejection]]:
-    rows, rejections = [], []
-    for path in sorted(directory.glob("*.csv")):
-        with path.open(encoding="utf-8-sig", newline="") as file:
-            reader = csv.DictReader(file, restkey=EXTRA_VALUES_KEY)
-            for record in reader:
-                values = {column: value for column, value in record.items() if value}
-                try:
-                    rows.append(ParkRow.model_validate({**values, "country_code": path.stem}))
-                except ValidationError as error:
-                    cause = format_field_errors(error)
-                    rejections.append(Rejection(f"{path.name}:{reader.line_num}", cause))
-    return rows, rejections
+def read_park_tables(directory: Path) -> tuple[list[ParkRow], list[str]]:
+    """Return the well-formed rows and the error messages."""
+    rows, errors = [], []
+    # The pattern includes names such as DE.CSV, so that no table is skipped silently.
+    for path in sorted(directory.glob("*.[cC][sS][vV]")):
+        if not TABLE_FILE_NAME.fullmatch(path.name):
+            errors.append(f"{path.name}: a table's name must be its country code, such as DE.csv")
+            continue
+        table_rows, table_errors = parse_rows(path, ParkRow, {"country_code": path.stem})
+        rows += table_rows
+        errors += table_errors
+    return rows, errors
 
 
 def write_park_tables(rows: Iterable[ParkRow], directory: Path) -> None:

@@ -3,13 +3,14 @@
 import math
 import re
 from collections.abc import Iterable
+from dataclasses import dataclass
 
 import shapely
 from shapely.geometry.base import BaseGeometry
 from shapely.ops import nearest_points
 
 from duskline_pipeline.catalog.park_names import ParkIndex
-from duskline_pipeline.catalog.tables import ParkRow, Rejection
+from duskline_pipeline.catalog.tables import ParkRow
 from duskline_pipeline.geodesy import KM_PER_DEGREE, compute_distance_km
 from duskline_pipeline.geography import Geography, find_time_zone, get_zone_country_code
 
@@ -18,6 +19,15 @@ MAX_OFFSHORE_KM = 60
 MARINE_NAME = re.compile(r"\b(marine|marin|marino|marinho)\b", re.IGNORECASE)
 # Territories whose national parks are listed under the United States.
 US_TERRITORY_CODES = {"AS", "VI"}
+
+
+@dataclass(frozen=True)
+class Rejection:
+    row_id: str
+    cause: str
+
+    def __str__(self) -> str:
+        return f"{self.row_id}: {self.cause}"
 
 
 class RejectedRowError(Exception):

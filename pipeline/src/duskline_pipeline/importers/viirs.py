@@ -1,12 +1,11 @@
 """Sky glow from a VIIRS radiance GeoTIFF, with the model fitted to measurements."""
 
-import csv
 from dataclasses import dataclass
 from pathlib import Path
 
 import numpy as np
 import rasterio
-from pydantic import BaseModel, Field, ValidationError
+from pydantic import BaseModel, Field
 from rasterio.enums import Resampling
 from rasterio.errors import RasterioError
 from rasterio.transform import Affine
@@ -14,7 +13,8 @@ from rasterio.vrt import WarpedVRT
 from rich.progress import track
 from scipy.optimize import least_squares
 
-from duskline_pipeline.errors import PipelineError, format_field_errors
+from duskline_pipeline.csv_rows import read_rows
+from duskline_pipeline.errors import PipelineError
 from duskline_pipeline.geodesy import FloatArray
 from duskline_pipeline.glow.convolution import (
     NORTH,
@@ -41,7 +41,7 @@ FOLD_COUNT = 5
 REQUIRED_SOUTH, REQUIRED_NORTH, REQUIRED_WIDTH_DEGREES = -55, 70, 359
 
 
-class Measurement(BaseModel):
+class Measurement(BaseModel, allow_inf_nan=False):
     lat: float = Field(ge=SOUTH, lt=NORTH)
     lon: float = Field(ge=-180, le=180)
     mag: float = Field(ge=14, le=23)
@@ -134,14 +134,7 @@ def import_glow(
 
 def read_measurements(path: Path) -> FloatArray:
     """Return rows of latitude, longitude and zenith brightness in mag/arcsec²."""
-    with path.open(encoding="utf-8-sig", errors="replace", newline="") as file:
-        reader = csv.DictReader(file)
-        try:
-            measurements = [Measurement.model_validate(record) for record in reader]
-        except ValidationError as error:
-            raise PipelineError(
-                f"{path}:{reader.line_num}: {format_field_errors(error)}"
-            ) from error
+    measurements = read_rows(path, Measurement)
     if len(measurements) < MIN_MEASUREMENT_COUNT:
         raise PipelineError(
             f"{path}: expected at least {MIN_MEASUREMENT_COUNT} rows, got {len(measurements)}"

@@ -6,6 +6,7 @@ from pathlib import Path
 
 from PIL import Image
 
+from duskline_pipeline.csv_rows import read_rows
 from duskline_pipeline.manifest import Dataset
 from duskline_pipeline.paths import Paths
 from duskline_pipeline.sky import celestial
@@ -16,7 +17,6 @@ from duskline_pipeline.sky.tables import (
     ShowerRow,
     SightRow,
     StarNameRow,
-    read_rows,
 )
 from duskline_pipeline.sources import Source, fetch_source
 

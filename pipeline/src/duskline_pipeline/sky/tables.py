@@ -1,13 +1,10 @@
 """The row types of `tables/sky`."""
 
-import csv
-from pathlib import Path
-from typing import Annotated, Literal, Self, TypeVar
+from typing import Annotated, Literal, Self
 
-from pydantic import BaseModel, ConfigDict, Field, ValidationError, model_validator
+from pydantic import BaseModel, ConfigDict, Field, model_validator
 from pydantic.alias_generators import to_camel
 
-from duskline_pipeline.errors import PipelineError
 from duskline_pipeline.geonames import LANGUAGES
 
 Name = Annotated[str, Field(min_length=1)]
@@ -74,15 +71,3 @@ class ConstellationNameRow(BaseModel):
     id: Name
     language: Literal["en", "es", "de", "fr", "ja"]
     name: Name
-
-
-Row = TypeVar("Row", bound=BaseModel)
-
-
-def read_rows(path: Path, row_type: type[Row]) -> list[Row]:
-    with path.open(encoding="utf-8-sig", newline="") as file:
-        reader = csv.DictReader(file)
-        try:
-            return [row_type.model_validate(row) for row in reader]
-        except ValidationError as error:
-            raise PipelineError(f"{path.name}, line {reader.line_num}: {error}") from error
