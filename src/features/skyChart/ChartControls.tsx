@@ -45,9 +45,18 @@ function FacingText({ controller }: { controller: ChartController }): ReactEleme
     controller.store,
     ({ view }) => COMPASS_AZIMUTHS[getCompassIndex(view.azimuthDegrees)]!,
   );
+  const describeFacing = (length: 'short' | 'long'): string =>
+    t('skyChart.facing', { direction: formatDirection(azimuthDegrees, length) });
   return (
-    <Text variant="caption" tone="textMuted" maxScale={1.2} numberOfLines={2} style={useStyles().facing}>
-      {t('skyChart.facing', { direction: formatDirection(azimuthDegrees, 'short') })}
+    <Text
+      aria-label={describeFacing('long')}
+      variant="caption"
+      tone="textMuted"
+      maxScale={1.2}
+      numberOfLines={2}
+      style={useStyles().facing}
+    >
+      {describeFacing('short')}
     </Text>
   );
 }
