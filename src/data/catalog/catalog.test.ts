@@ -80,6 +80,7 @@ describe('places', () => {
     expect(germany).toEqual({
       code: 'DE',
       names: { en: 'Germany', es: 'Alemania', de: 'Deutschland', fr: 'Allemagne', ja: 'ドイツ' },
+      searchTerms: expect.arrayContaining(['de', 'deutschland']),
       parkCount: (await catalog.listParksInCountry('DE')).length,
     });
   });

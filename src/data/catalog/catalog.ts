@@ -15,6 +15,8 @@ export type { DarkLand, SearchOptions };
 export interface Country {
   code: string;
   names: Record<Language, string>;
+  /** The output of `splitWords` for its code, its names and aliases such as "UK". */
+  searchTerms: string[];
   /** 0 for a country that has only towns. */
   parkCount: number;
 }
@@ -56,11 +58,21 @@ export function createCatalog(database: SqlDatabase): Catalog {
   }
 
   async function listCountries(): Promise<Country[]> {
-    const rows = await database.getAllAsync<{ code: string; names: string; parkCount: number }>(
-      'SELECT code, names, park_count AS parkCount FROM countries ORDER BY code',
+    const rows = await database.getAllAsync<{
+      code: string;
+      names: string;
+      searchTerms: string;
+      parkCount: number;
+    }>(
+      `SELECT code, names, json_group_array(term) AS searchTerms, park_count AS parkCount
+       FROM qualifier_terms JOIN countries USING (code) GROUP BY code ORDER BY code`,
       [],
     );
-    return rows.map((row) => ({ ...row, names: JSON.parse(row.names) as Country['names'] }));
+    return rows.map((row) => ({
+      ...row,
+      names: JSON.parse(row.names) as Country['names'],
+      searchTerms: JSON.parse(row.searchTerms) as string[],
+    }));
   }
 
   async function sampleGlow(points: readonly Coordinates[]): Promise<(number | null)[]> {

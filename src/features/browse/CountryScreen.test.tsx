@@ -22,10 +22,22 @@ test('a row has tonight’s score, the best of seven nights and the Little Dippe
   const bestTotal = Math.max(...scores.map(({ total }) => total));
 
   const name = new RegExp(
-    `^${park!.name}. ${scores[0]!.total} out of 100.*Best this week: \\w+, ${bestTotal}.*Little Dipper`,
+    `^${park!.name}. ${scores[0]!.total} out of 100.*Best this week: \\w+,\\s${bestTotal}.*Little Dipper`,
   );
 
   expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+});
+
+test('sorted by the week, a row has the score of its best night', async () => {
+  const { queryClient } = await renderCountry('DE');
+  await screen.findAllByTestId('park-row');
+
+  fireEvent.press(screen.getByRole('radio', { name: 'This week' }));
+
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  for (const row of await screen.findAllByTestId('park-row')) {
+    expect(row.props.accessibilityLabel).toMatch(/ (\d+) out of 100.*Best this week: \w+,\s\1\b/);
+  }
 });
 
 test('with the forecast switched off, the list says so and requests nothing', async () => {

@@ -14,6 +14,7 @@ import { Text } from '@/components/Text';
 import type { Place } from '@/domain/place';
 import type { BrowseStackParams } from '@/navigation/routes';
 import { useForecastLoader } from '@/state/feeds/useFeeds';
+import { useNoticePlace } from '@/state/feeds/useNoticePlace';
 import { useEnvironment, useLocalizer, useSetting } from '@/state/RuntimeContext';
 import { useCountries } from '@/state/useCountries';
 import { useOrigin } from '@/state/usePlaces';
@@ -74,9 +75,12 @@ function CountryParks({ countryCode }: { countryCode: string }): ReactElement {
   const rowsInView = useRowsInView(rows);
   const refreshForecasts = useForecastLoader(rowsInView.items);
   const isNoticeInline = useIsNoticeInline();
-  const lastParkInView = rowsInView.items.at(-1);
-  const rowOrigin = sort === 'nearest' ? origin : null;
-  const renderRow = useCallback((park: Place) => <ParkRow park={park} origin={rowOrigin} />, [rowOrigin]);
+  const noticePlace = useNoticePlace(rowsInView.items);
+  const notice = noticePlace && <ForecastNotice place={noticePlace} onRetry={refreshForecasts} />;
+  const renderRow = useCallback(
+    (park: Place) => <ParkRow park={park} sort={sort} origin={origin} />,
+    [sort, origin],
+  );
 
   function handleSortAgain(): void {
     sorting.restart();
@@ -127,16 +131,14 @@ function CountryParks({ countryCode }: { countryCode: string }): ReactElement {
             onChangeCertifiedOnly={setIsCertifiedOnly}
           />
         )}
-        {isNoticeInline && rows[0] && <ForecastNotice place={rows[0]} onRetry={refreshForecasts} />}
+        {isNoticeInline && notice}
         {!isSearching && !parks && <Skeleton heights={SKELETON_HEIGHTS} />}
         {!isSearching && emptyReason && (
           <EmptyParkList reason={emptyReason} onAction={emptyActions[emptyReason]} />
         )}
       </BrowseList>
       <ListStatus parksInView={rowsInView.items} sort={sort} sorting={sorting} onSortAgain={handleSortAgain}>
-        {!isNoticeInline && lastParkInView && (
-          <ForecastNotice place={lastParkInView} onRetry={refreshForecasts} />
-        )}
+        {!isNoticeInline && notice}
       </ListStatus>
     </ScreenFrame>
   );

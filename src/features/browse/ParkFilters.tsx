@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
+import { createStyles } from '@/theme/theme';
 
 import { PARK_SORTS, type ParkSort } from './parkOrder';
 
@@ -15,6 +16,7 @@ interface ParkFiltersProps {
 
 export function ParkFilters(props: ParkFiltersProps): ReactElement {
   const { sort, isCertifiedOnly, onChangeSort, onChangeCertifiedOnly } = props;
+  const styles = useStyles();
   const { t } = useTranslation();
   return (
     <View style={styles.row}>
@@ -42,6 +44,6 @@ export function ParkFilters(props: ParkFiltersProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
-});
+const useStyles = createStyles(({ isLargeText }) => ({
+  row: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, rowGap: isLargeText ? 6 : 0 },
+}));

@@ -11,30 +11,34 @@ import { useLocalizer } from '@/state/RuntimeContext';
 import { useSavedPlace } from '@/state/usePlaces';
 import { useNightScore, useTonightDate, useUpcomingScores } from '@/state/useScores';
 
+import type { ParkSort } from './parkOrder';
+
 interface ParkRowProps {
   park: Place;
-  /** Adds the distance from this point. */
+  /** `nearest` adds the distance from `origin`. With `week`, the row shows and opens the week's best night. */
+  sort: ParkSort;
   origin: Coordinates | null;
 }
 
-export const ParkRow = memo(function ParkRow({ park, origin }: ParkRowProps): ReactElement {
+export const ParkRow = memo(function ParkRow({ park, sort, origin }: ParkRowProps): ReactElement {
   const localizer = useLocalizer();
   const navigation = useNavigation();
   const place = useSavedPlace(park.id)?.place ?? park;
   const tonightDate = useTonightDate(place);
-  const score = useNightScore(place, tonightDate);
-  const bestScore = findBestNight(useUpcomingScores(place, DAYS_PER_WEEK)) ?? score;
+  const tonightScore = useNightScore(place, tonightDate);
+  const bestScore = findBestNight(useUpcomingScores(place, DAYS_PER_WEEK)) ?? tonightScore;
   const lines = [
-    origin && describeOffset(localizer, origin, place),
+    sort === 'nearest' && origin && describeOffset(localizer, origin, place),
     describeBestThisWeek(localizer, bestScore, tonightDate),
   ];
+  const score = sort === 'week' ? bestScore : tonightScore;
   return (
     <PlaceScoreRow
       testID="park-row"
       place={place}
       score={score}
       subtitle={lines.filter(Boolean).join('\n')}
-      onPress={() => navigation.navigate('Place', { placeId: place.id })}
+      onPress={() => navigation.navigate('Place', { placeId: place.id, nightDate: score.nightDate })}
     />
   );
 });

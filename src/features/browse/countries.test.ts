@@ -14,6 +14,9 @@ test.each([
   ['de', ' OSTERREICH', 'AT'],
   ['de', 'austria', 'AT'],
   ['en', 'united st', 'US'],
+  ['en', 'UK', 'GB'],
+  ['en', 'U.S.A.', 'US'],
+  ['en', 'Great Britain', 'GB'],
   ['fr', 'zelande', 'NZ'],
   ['ja', 'ドイツ', 'DE'],
 ] as const)('in %s, the query "%s" finds %s first', async (language, query, expectedCode) => {

@@ -7,7 +7,10 @@ export function sortCountries(countries: readonly Country[], language: Language)
   return [...countries].sort((first, second) => compare(first.names[language], second.names[language]));
 }
 
-/** Returns a function that finds the countries in whose name, in `language` or English, each typed word starts a word. */
+/**
+ * Returns a function that finds a country if each typed word starts a word of its name, in `language` or English,
+ * or if the whole query is one of its `searchTerms`.
+ */
 export function createCountrySearch(
   countries: readonly Country[],
   language: Language,
@@ -20,7 +23,11 @@ export function createCountrySearch(
     const prefixes = splitWords(query);
     if (prefixes.length === 0) return [];
     return entries
-      .filter(({ words }) => prefixes.every((prefix) => words.some((word) => word.startsWith(prefix))))
+      .filter(
+        ({ country, words }) =>
+          country.searchTerms.includes(prefixes.join('')) ||
+          prefixes.every((prefix) => words.some((word) => word.startsWith(prefix))),
+      )
       .map(({ country }) => country)
       .sort((first, second) => second.parkCount - first.parkCount);
   };

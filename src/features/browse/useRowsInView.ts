@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 interface RowsInView<Item> {
   items: Item[];
@@ -21,5 +21,6 @@ export function useRowsInView<Item>(allItems: readonly Item[]): RowsInView<Item>
     setEnd((Math.max(...pageIndexes) + 1) * PAGE_SIZE);
   }, []);
 
-  return { items: allItems.slice(start, end), handleChange };
+  const items = useMemo(() => allItems.slice(start, end), [allItems, start, end]);
+  return { items, handleChange };
 }
