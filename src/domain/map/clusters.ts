@@ -17,24 +17,29 @@ export interface PlaceIndex {
   findClusters(camera: Camera, size: Size): PlaceCluster[];
 }
 
+type Members = Pick<PlaceCluster, 'places'>;
+
 /** In points; a little more than a touch target, so that markers do not overlap. */
 const CLUSTER_RADIUS = 52;
 
 /** Clusters one zoom at a time, when it is first shown: building every zoom at once would delay the first frame. */
 export function createPlaceIndex(places: readonly Place[]): PlaceIndex {
-  const features = places.map((place): PointFeature<{ place: Place }> => ({
+  const features = places.map((place): PointFeature<Members> => ({
     type: 'Feature',
     geometry: { type: 'Point', coordinates: [place.lon, place.lat] },
-    properties: { place },
+    properties: { places: [place] },
   }));
   const getClusterer = memoize(
     (zoom: number) =>
-      new Supercluster<{ place: Place }, object>({
+      new Supercluster<Members, Members>({
         minZoom: zoom,
         maxZoom: zoom,
         radius: CLUSTER_RADIUS,
         extent: getWorldSize(0),
         nodeSize: 16,
+        // `reduce` changes its first argument, so `map` copies the array.
+        map: (members) => ({ places: members.places.slice() }),
+        reduce: (cluster, members) => void cluster.places.push(...members.places),
       }).load(features),
     MAX_ZOOM,
   );
@@ -52,10 +57,7 @@ export function createPlaceIndex(places: readonly Place[]): PlaceIndex {
         .getClusters([southWest.lon, southWest.lat, east, north], zoom)
         .map(({ geometry, properties }) => {
           const [lon = 0, lat = 0] = geometry.coordinates;
-          const members =
-            'place' in properties
-              ? [properties.place]
-              : clusterer.getLeaves(properties.cluster_id, Infinity).map((leaf) => leaf.properties.place);
+          const members = properties.places;
           return { id: members[0]!.id, point: projectToWorld({ lat, lon }), places: members };
         });
     },

@@ -15,7 +15,7 @@ export function GlowLegend(): ReactElement {
   const { land } = useMapColors();
   return (
     <View style={styles.row}>
-      <Text variant="micro" tone="textMuted" maxScale={1.3}>
+      <Text variant="micro" tone="textMuted" maxScale={1.3} style={styles.label}>
         {t('map.legend.dark')}
       </Text>
       <LinearGradient
@@ -24,7 +24,7 @@ export function GlowLegend(): ReactElement {
         end={{ x: 1, y: 0 }}
         style={[styles.ramp, { backgroundColor: land }]}
       />
-      <Text variant="micro" tone="textMuted" maxScale={1.3}>
+      <Text variant="micro" tone="textMuted" maxScale={1.3} style={styles.label}>
         {t('map.legend.bright')}
       </Text>
     </View>
@@ -33,5 +33,6 @@ export function GlowLegend(): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  ramp: { width: 84, flexShrink: 1, height: 6, borderRadius: 3 },
+  label: { flexShrink: 0 },
+  ramp: { width: 84, minWidth: 16, flexShrink: 1, height: 6, borderRadius: 3 },
 });

@@ -16,6 +16,8 @@ interface MapControlsProps {
   zoom: number;
   /** False while a card needs the space. */
   hasZoomButtons: boolean;
+  /** False while a card leaves little of the map uncovered. */
+  hasLegend: boolean;
   isLocating: boolean;
   onZoom(zoomChange: number): void;
   onLocate(): void;
@@ -25,17 +27,19 @@ interface MapControlsProps {
 
 /** The legend at the left, and the list, zoom and locate buttons at the right. */
 export function MapControls(props: MapControlsProps): ReactElement {
-  const { zoom, hasZoomButtons, isLocating, onZoom, onLocate, onOpenList, onOpenLegend } = props;
+  const { zoom, hasZoomButtons, hasLegend, isLocating, onZoom, onLocate, onOpenList, onOpenLegend } = props;
   const styles = useStyles();
   const { t } = useTranslation();
   return (
     <View style={styles.row}>
-      <Touchable aria-label={t('map.legend.open')} onPress={onOpenLegend} style={styles.legendTarget}>
-        <View style={[styles.surface, styles.legend]}>
-          <GlowLegend />
-          <Icon name="information-circle-outline" size={16} />
-        </View>
-      </Touchable>
+      {hasLegend && (
+        <Touchable aria-label={t('map.legend.open')} onPress={onOpenLegend} style={styles.legendTarget}>
+          <View style={[styles.surface, styles.legend]}>
+            <GlowLegend />
+            <Icon name="information-circle-outline" size={16} />
+          </View>
+        </Touchable>
+      )}
       <View style={styles.buttons}>
         {hasZoomButtons && (
           <View style={styles.surface}>
@@ -75,7 +79,6 @@ const useStyles = createStyles(({ colors }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'flex-end',
-    justifyContent: 'space-between',
     gap: SPACING.sm,
     pointerEvents: 'box-none',
   },
@@ -94,5 +97,5 @@ const useStyles = createStyles(({ colors }) => ({
     paddingLeft: SPACING.md,
     paddingRight: SPACING.sm,
   },
-  buttons: { gap: SPACING.sm },
+  buttons: { marginLeft: 'auto', gap: SPACING.sm },
 }));

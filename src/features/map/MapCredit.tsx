@@ -20,6 +20,7 @@ export function MapCredit(): ReactElement {
           <Link
             variant="micro"
             tone="textMuted"
+            maxScale={1.3}
             label={t('score.credit.weather')}
             url="https://open-meteo.com/"
           />
@@ -31,7 +32,7 @@ export function MapCredit(): ReactElement {
 
 const GOOGLE_LOGO_WIDTH = 72;
 
-const useStyles = createStyles(({ colors, isLargeText }) => ({
+const useStyles = createStyles(({ colors }) => ({
   strip: {
     minHeight: MIN_TOUCH_SIZE,
     paddingLeft: GOOGLE_LOGO_WIDTH,
@@ -43,7 +44,7 @@ const useStyles = createStyles(({ colors, isLargeText }) => ({
   backing: {
     position: 'absolute',
     inset: 0,
-    marginVertical: isLargeText ? 0 : SPACING.sm + 2,
+    marginVertical: SPACING.sm + 2,
     borderRadius: RADIUS.button,
     backgroundColor: colors.surface,
   },

@@ -8,7 +8,7 @@ import { Text } from '@/components/Text';
 import { useFailureToast } from '@/components/Toast';
 import type { Place } from '@/domain/place';
 import { joinFacts } from '@/i18n/joinText';
-import { useServices, useSetting } from '@/state/RuntimeContext';
+import { useEnvironment, useServices, useSetting } from '@/state/RuntimeContext';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { createStyles } from '@/theme/theme';
 
@@ -19,23 +19,27 @@ interface MapNotesProps {
   tileLoader: TileLoader;
   isWideView: boolean;
   locationProblem: LocationProblem | null;
-  /** A place whose forecast is being kept loaded, to stand for the others. */
-  forecastPlace: Place | undefined;
+  selectedPlace: Place | null;
+  /** Represents the places in view in the forecast notice. */
+  noticePlace: Place | undefined;
   onRetryForecasts(): Promise<void>;
 }
 
 /** What the user should know about the map, the forecasts and the position. */
 export function MapNotes(props: MapNotesProps): ReactElement {
-  const { tileLoader, isWideView, locationProblem, forecastPlace, onRetryForecasts } = props;
+  const { tileLoader, isWideView, locationProblem, selectedPlace, noticePlace, onRetryForecasts } = props;
   const styles = useStyles();
   const { t } = useTranslation();
   const { system } = useServices();
   const reportFailure = useFailureToast();
   const isForecastOn = useSetting('feeds').forecast;
+  const isOnline = useEnvironment((state) => state.isOnline);
+  const needsZoom = isWideView && isForecastOn && isOnline;
+  const forecastPlace = selectedPlace ?? (needsZoom ? undefined : noticePlace);
   const { status } = tileLoader;
   const note = joinFacts(
     status !== 'loaded' && status !== 'timedOut' && t(`map.note.${status}`),
-    isWideView && isForecastOn && t('map.note.wideView'),
+    needsZoom && t('map.note.wideView'),
   );
 
   return (
@@ -79,6 +83,8 @@ const useStyles = createStyles(({ colors }) => ({
     paddingVertical: 3,
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.button,
+    borderWidth: 1,
+    borderColor: colors.border,
     overflow: 'hidden',
     backgroundColor: colors.surface,
   },

@@ -109,7 +109,8 @@ test('a marker has the scorer’s total, and opens the place’s card', async ()
 
   await act(async () => findMarker(new RegExp(`^Death Valley. ${total} out of 100`))!.props.onPress());
 
-  expect(screen.getByTestId('map-card')).toHaveTextContent(/Death Valley/);
+  expect(screen.getByTestId('map-card')).toHaveTextContent(/Death Valley.*\d+\s(km|mi) W/);
+  expect(screen.getByRole('img', { name: new RegExp(`^${total} out of 100`) })).toBeOnTheScreen();
 });
 
 test('the map press that Android sends with a marker press keeps the card open', async () => {
@@ -119,6 +120,34 @@ test('the map press that Android sends with a marker press keeps the card open',
   act(() => getGoogleMap().props.onPress({ nativeEvent: { action: 'marker-press' } }));
 
   expect(screen.getByTestId('map-card')).toBeOnTheScreen();
+});
+
+test('pressing the selected marker closes its card', async () => {
+  await renderGoogleMap();
+  await act(async () => findMarker(/^Death Valley/)!.props.onPress());
+
+  await act(async () => findMarker(/^Death Valley/)!.props.onPress());
+
+  expect(screen.queryByTestId('map-card')).toBeNull();
+});
+
+test('a new Tonight origin moves the map there', async () => {
+  const runtime = await renderGoogleMap();
+  const park = await runtime.getPlace('nz-aoraki-mackenzie');
+
+  await act(() => runtime.origin.selectPlace(park));
+
+  expect(animateCamera.mock.calls[0]?.[0].center?.latitude).toBeCloseTo(park.lat);
+});
+
+test('offline, a world view gives the age of the cached forecasts instead of advising to zoom in', async () => {
+  const { environment } = await renderGoogleMap();
+  await moveGoogleCamera(20, -90, 2);
+
+  await act(async () => environment.store.setState({ isOnline: false }));
+
+  expect(screen.getByText(/Offline · stale forecast/)).toBeOnTheScreen();
+  expect(screen.queryByText(/Zoom in to load/)).toBeNull();
 });
 
 test('a cluster shows the best score of its places', async () => {

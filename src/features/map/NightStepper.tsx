@@ -28,6 +28,7 @@ export function NightStepper({ heading, nightIndex, onChange }: NightStepperProp
     <View style={styles.bar}>
       <Stepper
         title={heading}
+        maxScale={1.4}
         previousLabel={t('map.previousNight')}
         nextLabel={t('map.nextNight')}
         hasPrevious={nightIndex > 0}

@@ -12,9 +12,10 @@ import { Text } from '@/components/Text';
 import { SearchField } from '@/components/TextField';
 import type { Place } from '@/domain/place';
 import { joinFacts } from '@/i18n/joinText';
-import { describePlaceKind } from '@/i18n/placeText';
 import { useLocalizer } from '@/state/RuntimeContext';
+import { useOrigin } from '@/state/usePlaces';
 
+import { describeOffsetOrKind } from './mapText';
 import { compareBestFirst, type PlaceScorer, type ScoredPlace } from './markerScores';
 
 interface PlaceListSheetProps {
@@ -34,6 +35,7 @@ export function PlaceListSheet(props: PlaceListSheetProps): ReactElement {
   const localizer = useLocalizer();
   const { t } = localizer;
   const navigation = useNavigation();
+  const origin = useOrigin();
   const [query, setQuery] = useState('');
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
   // Sorted once, so that a forecast that arrives later moves no row.
@@ -72,7 +74,7 @@ export function PlaceListSheet(props: PlaceListSheetProps): ReactElement {
                   testID="map-list-row"
                   {...row}
                   subtitle={joinFacts(
-                    describePlaceKind(localizer, row.place),
+                    describeOffsetOrKind(localizer, origin, row.place),
                     t(`score.source.${row.score.cloudSource}`),
                   )}
                   onPress={() => openPlace(row)}

@@ -8,10 +8,12 @@ import type { Coordinates, Place } from '@/domain/place';
 import { addNights } from '@/domain/time/nightDate';
 import { describePlaceName } from '@/i18n/placeText';
 import { describeNightHeading } from '@/i18n/scoreText';
+import { useNoticePlace } from '@/state/feeds/useNoticePlace';
 import { useLocalizer, useNowMs, useServices } from '@/state/RuntimeContext';
 import { useOrigin } from '@/state/usePlaces';
 import { useScorer } from '@/state/useScores';
 import { MAX_CONTENT_WIDTH, SCREEN_PADDING, SPACING } from '@/theme/metrics';
+import { useTheme } from '@/theme/theme';
 
 import { LegendSheet } from './LegendSheet';
 import { MapCanvas } from './MapCanvas';
@@ -31,10 +33,13 @@ import { useVisiblePlaces } from './useVisiblePlaces';
 
 const GREENWICH = { lat: 51.48, lon: 0, timeZone: 'Europe/London' };
 const CLUSTER_ZOOM_CHANGE = 2;
+/** In points at the default text size. On a lower map the legend would cover the selected marker. */
+const MIN_FULL_LAYOUT_HEIGHT = 640;
 
 /** The map with its markers, and the controls and card over it. */
 export function ScoreMap({ size }: { size: Size }): ReactElement {
   const insets = useSafeAreaInsets();
+  const { fontScale } = useTheme();
   const localizer = useLocalizer();
   const { t } = localizer;
   const { haptics } = useServices();
@@ -53,8 +58,9 @@ export function ScoreMap({ size }: { size: Size }): ReactElement {
   const { clusters, places, isWideView, refreshForecasts } = useVisiblePlaces(camera, size, selectedPlace);
   const scorePlace = useMemo(() => createPlaceScorer(scorer, nowMs, nightIndex), [scorer, nowMs, nightIndex]);
 
-  const forecastPlace = selectedPlace ?? (isWideView ? undefined : places[0]);
-  const tonightDate = getTonightDate(forecastPlace ?? origin ?? GREENWICH, nowMs);
+  const noticePlace = useNoticePlace(places);
+  const headingPlace = selectedPlace ?? (isWideView ? undefined : places[0]) ?? origin ?? GREENWICH;
+  const tonightDate = getTonightDate(headingPlace, nowMs);
   const nightHeading = describeNightHeading(localizer, addNights(tonightDate, nightIndex), tonightDate);
 
   function showPlace(place: Place): void {
@@ -88,6 +94,7 @@ export function ScoreMap({ size }: { size: Size }): ReactElement {
       ? { ...device.position, label: t('map.myLocation') }
       : origin && { ...origin, label: t('map.origin', { place: describePlaceName(localizer, origin) }) },
     onPressCluster: handleClusterPress,
+    onPressSelected: () => select(null),
     onPressPosition: showCoordinates,
   });
 
@@ -101,7 +108,8 @@ export function ScoreMap({ size }: { size: Size }): ReactElement {
             tileLoader={tileLoader}
             isWideView={isWideView}
             locationProblem={device.problem}
-            forecastPlace={forecastPlace}
+            selectedPlace={selectedPlace}
+            noticePlace={noticePlace}
             onRetryForecasts={refreshForecasts}
           />
         </View>
@@ -109,6 +117,7 @@ export function ScoreMap({ size }: { size: Size }): ReactElement {
           <MapControls
             zoom={camera.zoom}
             hasZoomButtons={!selection}
+            hasLegend={!selection || size.height >= MIN_FULL_LAYOUT_HEIGHT * fontScale}
             isLocating={device.isLocating}
             onZoom={zoomBy}
             onLocate={() => device.locate(showCoordinates)}

@@ -12,14 +12,16 @@ import { Text } from '@/components/Text';
 import { estimateBortleClass } from '@/domain/scoring/skyBrightness';
 import type { NightScore } from '@/domain/scoring/types';
 import { joinFacts, joinSpoken } from '@/i18n/joinText';
-import { describePlaceKind, describePlaceName } from '@/i18n/placeText';
+import { describePlaceName } from '@/i18n/placeText';
 import { describeBestHours, describeScore } from '@/i18n/scoreText';
 import { useLocalizer } from '@/state/RuntimeContext';
 import { useAnnouncement } from '@/state/useAnnouncement';
+import { useOrigin } from '@/state/usePlaces';
 import { useScorer } from '@/state/useScores';
 import { SPACING } from '@/theme/metrics';
 import { createStyles } from '@/theme/theme';
 
+import { describeOffsetOrKind } from './mapText';
 import type { Selection } from './useSelection';
 
 interface SelectionCardProps extends Selection {
@@ -33,19 +35,27 @@ export function SelectionCard({ place, spot, score, onClose }: SelectionCardProp
   const localizer = useLocalizer();
   const { t } = localizer;
   const navigation = useNavigation();
+  const origin = useOrigin();
   const bestHours = useScorer().getBestHours(place, score.nightDate);
   const name = describePlaceName(localizer, place);
   const facts = spot
     ? joinFacts(spot.location, t('score.fact.bortle', { bortleClass: estimateBortleClass(place.glowMag) }))
-    : (describeBestHours(localizer, bestHours, place.timeZone) ?? describePlaceKind(localizer, place));
-  const announcement = joinSpoken(name, describeScore(localizer, score));
+    : [
+        describeOffsetOrKind(localizer, origin, place),
+        describeBestHours(localizer, bestHours, place.timeZone),
+      ]
+        .filter(Boolean)
+        .join('\n');
+  const scoreText = describeScore(localizer, score);
 
-  useAnnouncement(announcement);
+  useAnnouncement(joinSpoken(name, scoreText));
 
   const summary = (
     <>
       <View style={styles.summary}>
-        <ScoreRing total={score.total} size={54} />
+        <View accessible role="img" aria-label={scoreText}>
+          <ScoreRing total={score.total} size={54} />
+        </View>
         <View style={styles.text}>
           <Text variant="headline" maxScale={1.3} numberOfLines={2}>
             {name}

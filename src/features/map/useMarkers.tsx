@@ -20,6 +20,7 @@ interface MarkerOptions {
   /** The device's position or the Tonight origin. */
   position: (Coordinates & { label: string }) | null;
   onPressCluster(cluster: ScoredCluster): void;
+  onPressSelected(): void;
   onPressPosition(position: Coordinates): void;
 }
 
@@ -28,7 +29,8 @@ const SELECTED_Z_INDEX = 101;
 
 /** One marker for each cluster, with the selected place always on a marker of its own. */
 export function useMarkers(options: MarkerOptions): MapMarker[] {
-  const { clusters, scorePlace, selectedPlace, position, onPressCluster, onPressPosition } = options;
+  const { clusters, scorePlace, selectedPlace, position, onPressCluster, onPressSelected, onPressPosition } =
+    options;
   const localizer = useLocalizer();
   const { t } = localizer;
   const { isNightVision } = useTheme();
@@ -51,7 +53,7 @@ export function useMarkers(options: MarkerOptions): MapMarker[] {
       zIndex: isSelected ? SELECTED_Z_INDEX : total,
       content: <ScoreMarker total={total} placeCount={places.length} isSelected={isSelected} />,
       appearanceKey: [total, places.length, isSelected, isNightVision].join(),
-      onPress: () => !isSelected && onPressCluster(cluster),
+      onPress: () => (isSelected ? onPressSelected() : onPressCluster(cluster)),
     };
   }
 
