@@ -260,3 +260,17 @@ test('the year plan lists 12 new Moons, and opens a weekend with the same score'
   await expect(getDialTotal(app)).toHaveText(total);
   await expect(app.getByTestId('cloud-source')).toHaveText('Usual clouds only');
 });
+
+test('a night from the year plan leads back to the top of the place, with that night selected', async ({
+  app,
+  page,
+}) => {
+  await openPlace(app);
+  await getButton(page, /Plan the year/).click();
+  await getButton(page, /Longest Milky Way core/).click();
+
+  await getButton(page, 'All nights at this place').click();
+
+  await expect(app.getByTestId('place-score')).toBeInViewport();
+  await expect(getTimeline(page)).toHaveAttribute('aria-valuetext', /^Friday, June 4/);
+});

@@ -9,7 +9,7 @@ test('Field mode counts down offline, with location denied and no stored origin'
   });
   const timer = page.getByRole('timer');
 
-  await expect(timer).toHaveAccessibleName(/^True darkness in \d+ min, at 8:45\sPM$/);
+  await expect(timer).toHaveAccessibleName(/^True darkness in \d+\smin, at 8:45\sPM$/);
   await expect(timer).not.toHaveText((await timer.textContent()) ?? '');
   await page.getByRole('button', { name: 'Where to look' }).click();
   await expect(page).toHaveURL(/\/place\/us-deva\/sky\?isNightVision=true/);

@@ -141,6 +141,7 @@ describe('aurora', () => {
     await renderList(FAIRBANKS_ID, '2027-01-09', { now: FAIRBANKS_EVENING, getAurora });
 
     expect(getAurora).not.toHaveBeenCalled();
+    expect(screen.getByText(/Aurora is forecast only on the night itself/)).toBeOnTheScreen();
   });
 
   test('outside the oval it is unlikely', async () => {

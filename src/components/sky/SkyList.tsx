@@ -82,6 +82,7 @@ function SkyPanels({
       {auroraFeed && <AuroraNotice auroraStatus={auroraStatus} feed={auroraFeed} />}
       <Text variant="caption" tone="textMuted" isCentered>
         {t('sky.list.footnote')}
+        {auroraStatus === 'notTonight' && score.night.darkness && `\n${t('sky.aurora.notTonight')}`}
       </Text>
     </View>
   );

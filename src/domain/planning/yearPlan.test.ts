@@ -4,7 +4,8 @@ import { getSkyCatalog } from '@/data/sky/skyCatalog';
 import { locationArbitrary, nightDateArbitrary, PROPERTY_OPTIONS } from '@test/support/arbitraries';
 import { createScorablePlace } from '@test/support/scoring';
 
-import { listNewMoonPeriods } from './yearPlan';
+import { buildYearPlan, listNewMoonPeriods } from './yearPlan';
+import { computeNightScore } from '../scoring/nightScore';
 import { countNightsBetween, getWeekday } from '../time/nightDate';
 
 const listPeriods = (tonightDate: string, place = createScorablePlace()) =>
@@ -52,4 +53,30 @@ test('there are always 12 periods, each with a Saturday ahead within 3 days of i
     }),
     { ...PROPERTY_OPTIONS, numRuns: 20 },
   );
+});
+
+describe('buildYearPlan', () => {
+  const buildPlan = (place = createScorablePlace()) =>
+    buildYearPlan(place, listPeriods('2027-01-10', place), (date) => computeNightScore(place, date, null));
+
+  test('in Utah the highest total is in winter, and the longest core in early summer', () => {
+    const { periods } = buildPlan(createScorablePlace({ lat: 38.7, lon: -109.6 }));
+
+    expect(periods.filter(({ isBest }) => isBest)).toMatchObject([{ newMoonDate: '2027-02-06' }]);
+    expect(periods.filter(({ hasLongestCore }) => hasLongestCore)).toMatchObject([
+      { newMoonDate: '2027-06-04' },
+    ]);
+  });
+
+  test.each([
+    ['neverHighEnough', { lat: 69.649, lon: 18.955, timeZone: 'Europe/Oslo' }],
+    ['hiddenByGlow', { glowMag: 18 }],
+  ])('with coreStatus %s no period has core hours', (expectedStatus, overrides) => {
+    const { periods, coreStatus } = buildPlan(createScorablePlace(overrides));
+
+    expect(coreStatus).toBe(expectedStatus);
+    expect(periods.filter(({ coreHours, hasLongestCore }) => coreHours !== null || hasLongestCore)).toEqual(
+      [],
+    );
+  });
 });

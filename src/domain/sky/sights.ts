@@ -17,7 +17,7 @@ const FULL_MOON_SKY_MAG = 18;
 /** A half Moon gives about a tenth of a full Moon's light. */
 const MOONLIGHT_EXPONENT = 3.4;
 /** More time than this does not raise a sight in the ranking. */
-const AMPLE_DURATION_MS = 4 * HOUR_MS;
+const MAX_RANKED_DURATION_MS = 4 * HOUR_MS;
 
 /** The sky brightness in mag/arcsec² while the Moon is up. */
 export function computeMoonlitSkyMag(glowMag: number, moonIllumination: number): number {
@@ -56,14 +56,14 @@ function findSightItem(context: NightContext, sight: Sight, catalog: SkyCatalog)
 }
 
 /** Altitude and duration are each worth up to one step of the catalog's rank. */
-function computeMerit({ sight, altitudeDegrees, bestInterval }: SightItem): number {
-  const durationMerit = Math.min(1, getDurationMs(bestInterval) / AMPLE_DURATION_MS);
-  return Math.sin(altitudeDegrees * RADIANS_PER_DEGREE) + durationMerit - sight.rank;
+function computeSortKey({ sight, altitudeDegrees, bestInterval }: SightItem): number {
+  const durationFraction = Math.min(1, getDurationMs(bestInterval) / MAX_RANKED_DURATION_MS);
+  return Math.sin(altitudeDegrees * RADIANS_PER_DEGREE) + durationFraction - sight.rank;
 }
 
 /** Every binocular sight that the place's glow and the night's Moon allow, best first. */
 export function listSights(context: NightContext, catalog: SkyCatalog): SightItem[] {
   return catalog.sights
     .flatMap((sight) => findSightItem(context, sight, catalog) ?? [])
-    .sort((first, second) => computeMerit(second) - computeMerit(first));
+    .sort((first, second) => computeSortKey(second) - computeSortKey(first));
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
@@ -7,6 +7,7 @@ import { Text } from '@/components/Text';
 import { useLocalizer } from '@/state/RuntimeContext';
 import { DEFAULT_MAX_BRIGHTNESS } from '@/state/screenDimmer';
 import { SPACING } from '@/theme/metrics';
+import { createStyles } from '@/theme/theme';
 
 import { FIELD_TOUCH_SIZE } from './fieldMetrics';
 
@@ -20,6 +21,7 @@ interface BrightnessSheetProps {
 }
 
 export function BrightnessSheet({ chosenLevel, onChoose, onClose }: BrightnessSheetProps): ReactElement {
+  const styles = useStyles();
   const { t, formatPercent } = useLocalizer();
   return (
     <Sheet title={t('field.brightness.title')} onClose={onClose}>
@@ -46,7 +48,13 @@ export function BrightnessSheet({ chosenLevel, onChoose, onClose }: BrightnessSh
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ fontScale }) => ({
   levels: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  level: { flexGrow: 1, minWidth: '30%', minHeight: FIELD_TOUCH_SIZE },
-});
+  level: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 84 * fontScale,
+    minHeight: FIELD_TOUCH_SIZE,
+    paddingHorizontal: SPACING.xs,
+  },
+}));

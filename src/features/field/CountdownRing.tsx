@@ -17,6 +17,8 @@ import { useSecondClock } from './useSecondClock';
 const MAX_SIZE = 320;
 const MIN_SIZE = 230;
 const MAX_WINDOW_HEIGHT_FRACTION = 0.38;
+/** The part of the ring's square that lies below the ends of its 270° arc. */
+const BOTTOM_GAP_FRACTION = 0.13;
 const STROKE_WIDTH = 5;
 /** The digits' font size as a fraction of the ring's, for "41:08" and for "5:02:17". */
 const DIGIT_SCALE = { short: 0.23, long: 0.17 };
@@ -64,7 +66,12 @@ export function CountdownRing({ place }: { place: Place }): ReactElement {
   const fontSize = size * DIGIT_SCALE[digits !== null && digits.length > 5 ? 'long' : 'short'];
 
   return (
-    <View accessible role="timer" aria-label={spoken} style={[styles.ring, { width: size, height: size }]}>
+    <View
+      accessible
+      role="timer"
+      aria-label={spoken}
+      style={[styles.ring, { width: size, height: size, marginBottom: -size * BOTTOM_GAP_FRACTION }]}
+    >
       <Svg width={size} height={size} viewBox={`${-size / 2} ${-size / 2} ${size} ${size}`} aria-hidden>
         <G fill="none" strokeWidth={STROKE_WIDTH} strokeLinecap="round">
           <Path d={buildArcPath(radius, 0, 1)} stroke={colors.track} />
@@ -78,11 +85,9 @@ export function CountdownRing({ place }: { place: Place }): ReactElement {
         {digits !== null && (
           <Text style={[styles.digits, { fontSize, lineHeight: 1.2 * fontSize }]}>{digits}</Text>
         )}
-        {detail !== null && (
-          <Text maxScale={1.4} isCentered>
-            {detail}
-          </Text>
-        )}
+        <Text maxScale={1.4} isCentered>
+          {detail}
+        </Text>
       </View>
     </View>
   );

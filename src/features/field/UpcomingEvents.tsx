@@ -34,7 +34,8 @@ function describeSunState(
   if (countdown.kind === 'sunrise')
     return t('field.darknessEnded', { time: formatTime(countdown.interval.startMs, timeZone) });
   const { polarState } = countdown.night;
-  return polarState && t(`score.dial.${polarState}`);
+  // Without an `interval`, the ring shows the polar state.
+  return countdown.interval && polarState && t(`score.dial.${polarState}`);
 }
 
 /** The state of the night, then its next events other than the one that the ring counts down to. */

@@ -10,7 +10,7 @@ export interface CountdownText {
   heading: string;
   /** Null when there is nothing to count down to. */
   digits: string | null;
-  detail: string | null;
+  detail: string;
   /** Changes at most once a minute. */
   spoken: string;
 }
@@ -33,9 +33,9 @@ export function describeCountdown(
 ): CountdownText {
   if (interval === null) {
     const heading = t(kind === 'noDarkness' ? 'score.cap.noDarkness' : 'field.continuousDarkness');
-    const hasTwilight = kind === 'noDarkness' && night.polarState !== 'sunStaysUp';
-    const darkestTime = formatTime(getMidpointMs(night.scoringWindow), timeZone);
-    const detail = hasTwilight ? t('field.darkestAt', { time: darkestTime }) : null;
+    const detail = night.polarState
+      ? t(`score.dial.${night.polarState}`)
+      : t('field.darkestAt', { time: formatTime(getMidpointMs(night.scoringWindow), timeZone) });
     return { heading, digits: null, detail, spoken: joinSpoken(heading, detail) };
   }
   const remainingMs = interval.endMs - nowMs;

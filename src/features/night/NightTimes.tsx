@@ -52,12 +52,10 @@ export function NightTimes({ place, night }: { place: Place; night: Night }): Re
         <View key={`${name} ${timeMs}`} accessible style={!isLargeText && styles.row}>
           {!isLargeText && <Icon name={EVENT_ICONS[name]} size={17} tone="accent" />}
           <Text style={!isLargeText && styles.fill}>{t(`night.times.${name}`)}</Text>
-          <View style={styles.when}>
-            <Text variant="caption" tone="textMuted">
+          <View style={styles.dateTime}>
+            <Text variant="bodyStrong">{formatTime(timeMs, timeZone)}</Text>
+            <Text variant="caption" tone="textMuted" style={styles.weekday}>
               {formatDate(getLocalDate(timeZone, timeMs), 'weekdayShort')}
-            </Text>
-            <Text variant="bodyStrong" style={styles.time}>
-              {formatTime(timeMs, timeZone)}
             </Text>
           </View>
         </View>
@@ -73,6 +71,6 @@ const styles = StyleSheet.create({
   panel: { gap: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   fill: { flex: 1 },
-  when: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs },
-  time: { minWidth: 72, textAlign: 'right' },
+  dateTime: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs },
+  weekday: { minWidth: 30, textAlign: 'right' },
 });

@@ -6,10 +6,7 @@ import { Divider, Panel } from '@/components/Panel';
 import { ScoreRing } from '@/components/score/ScoreRing';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { computeCoreWindow } from '@/domain/astronomy/milkyWayCore';
-import type { Place } from '@/domain/place';
-import type { NewMoonPeriod } from '@/domain/planning/yearPlan';
-import type { NightScore } from '@/domain/scoring/types';
+import type { ScoredPeriod } from '@/domain/planning/yearPlan';
 import type { NightDate } from '@/domain/time/types';
 import { HOUR_MS } from '@/domain/time/units';
 import { joinFacts, joinSpoken } from '@/i18n/joinText';
@@ -21,39 +18,44 @@ import { createStyles } from '@/theme/theme';
 import { SkyEventRow } from './SkyEventRow';
 
 interface PeriodCardProps {
-  place: Place;
-  period: NewMoonPeriod;
-  /** The better night of the period's weekend. */
-  score: NightScore;
-  isBest: boolean;
+  period: ScoredPeriod;
   onOpen(nightDate: NightDate): void;
 }
 
-export function PeriodCard({ place, period, score, isBest, onOpen }: PeriodCardProps): ReactElement {
+export function PeriodCard({ period, onOpen }: PeriodCardProps): ReactElement {
+  const { score, coreHours, isBest, hasLongestCore } = period;
   const styles = useStyles();
   const localizer = useLocalizer();
   const { t, formatDate, formatDuration, formatPercent } = localizer;
   const formatHours = (hours: number): string =>
     hours > 0 ? formatDuration(hours * HOUR_MS) : t('place.year.none');
 
-  const [start = '', end] = period.weekendDates.map((date) => formatDate(date, 'short'));
+  // No-break spaces make a narrow card wrap between the two dates.
+  const [start = '', end] = period.weekendDates.map((date) =>
+    formatDate(date, 'short').replaceAll(' ', '\u00a0'),
+  );
   const weekend = end ? t('format.range', { start, end }) : start;
   const newMoon = t('place.year.newMoon', { date: formatDate(period.newMoonDate, 'dayMonth') });
-  const remark = joinFacts(isBest && t('place.year.best'), describeCap(localizer, score));
+  const isHighlighted = isBest || hasLongestCore;
+  const note = joinFacts(
+    isBest && t('place.year.best'),
+    hasLongestCore && t('place.year.longestCore'),
+    describeCap(localizer, score),
+  );
   const facts = [
     { label: t('place.year.darkness'), value: formatHours(score.night.darknessHours) },
-    { label: t('place.year.core'), value: formatHours(computeCoreWindow(place, score.night).moonFreeHours) },
+    ...(coreHours === null ? [] : [{ label: t('place.year.core'), value: formatHours(coreHours) }]),
     { label: t(`place.year.cloud.${score.cloudSource}`), value: formatPercent(score.cloudPct) },
   ];
 
   return (
-    <Panel isPrimary={isBest} testID="new-moon-period" style={styles.card}>
+    <Panel isPrimary={isHighlighted} testID="new-moon-period" style={styles.card}>
       <Touchable
         aria-label={joinSpoken(
           newMoon,
           weekend,
           describeScore(localizer, score),
-          remark,
+          note,
           ...facts.flatMap(({ label, value }) => [label, value]),
         )}
         onPress={() => onOpen(score.nightDate)}
@@ -64,8 +66,8 @@ export function PeriodCard({ place, period, score, isBest, onOpen }: PeriodCardP
           <View style={styles.title}>
             <Text variant="overline">{newMoon}</Text>
             <Text variant="name">{weekend}</Text>
-            <Text variant="caption" tone={isBest ? 'accentBright' : 'textMuted'}>
-              {remark || t(`score.rating.${score.rating}`)}
+            <Text variant="caption" tone={isHighlighted ? 'accentBright' : 'textMuted'}>
+              {note || t(`score.rating.${score.rating}`)}
             </Text>
           </View>
           <Icon name="chevron-forward" size={18} />

@@ -37,6 +37,12 @@ test('a screen reader increment on the timeline gives the next night, and select
   expect(screen.getByText('Sat, Apr 10 · next night')).toBeOnTheScreen();
 });
 
+test('under the midnight sun the timeline names no highest or lowest night', async () => {
+  await renderPlace('point_69.649_18.955', '2027-06-21T15:00:00Z');
+
+  expect(screen.getByText('All 30 nights score 10.')).toBeOnTheScreen();
+});
+
 describe('the weather table', () => {
   test('loses and repeats no hour on the night that daylight saving time starts', async () => {
     await renderPlace('point_32.174_-107.797', '2026-03-07T20:00:00Z');

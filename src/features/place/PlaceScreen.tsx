@@ -147,10 +147,11 @@ function PlaceContent({ place, params }: { place: Place; params: RootStackParams
   );
 }
 
+/** A route with another place or night remounts the content, which resets the tab and the scroll offset. */
 export function PlaceScreen({ route: { params } }: RootScreenProps<'Place'>): ReactElement {
   return (
     <PlaceLoader placeId={params.placeId}>
-      {(place) => <PlaceContent key={place.id} place={place} params={params} />}
+      {(place) => <PlaceContent key={[place.id, params.nightDate].join()} place={place} params={params} />}
     </PlaceLoader>
   );
 }

@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
   row: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   text: {
     flex: 1,
-    paddingVertical: SPACING.xs,
+    paddingVertical: SPACING.sm,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',

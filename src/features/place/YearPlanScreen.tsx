@@ -9,10 +9,8 @@ import { PlaceLoader } from '@/components/screen/PlaceLoader';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenTitle } from '@/components/screen/ScreenTitle';
 import { getSkyCatalog } from '@/data/sky/skyCatalog';
-import { computeCoreWindow } from '@/domain/astronomy/milkyWayCore';
 import type { Place } from '@/domain/place';
-import { listNewMoonPeriods } from '@/domain/planning/yearPlan';
-import { findBestNight } from '@/domain/scoring/bestNight';
+import { buildYearPlan, listNewMoonPeriods } from '@/domain/planning/yearPlan';
 import { describePlaceName } from '@/i18n/placeText';
 import type { RootScreenProps } from '@/navigation/routes';
 import { describeUsualCloudBasis } from '@/state/dataBasis';
@@ -30,15 +28,13 @@ function YearPlan({ place }: { place: Place }): ReactElement {
   const tonightDate = useTonightDate(place);
   useForecastLoader([place]);
 
-  const periods = useMemo(
+  const newMoonPeriods = useMemo(
     () => listNewMoonPeriods(place, tonightDate, getSkyCatalog()),
     [place, tonightDate],
   );
-  const scoredPeriods = periods.flatMap((period) => {
-    const score = findBestNight(period.weekendDates.map((date) => scorer.getScore(place, date)));
-    return score ? { period, score } : [];
-  });
-  const best = findBestNight(scoredPeriods.map(({ score }) => score));
+  const { periods, coreStatus } = buildYearPlan(place, newMoonPeriods, (date) =>
+    scorer.getScore(place, date),
+  );
 
   return (
     <Screen
@@ -53,16 +49,11 @@ function YearPlan({ place }: { place: Place }): ReactElement {
         title={t('place.year.title')}
         subtitle={t('place.year.intro')}
       />
-      {best && !computeCoreWindow(place, best.night).canReachMinAltitude && (
-        <Notice icon="information-circle-outline" message={t('place.year.coreNeverHigh')} />
-      )}
-      {scoredPeriods.map(({ period, score }) => (
+      <Notice icon="information-circle-outline" message={t(`place.year.coreStatus.${coreStatus}`)} />
+      {periods.map((period) => (
         <PeriodCard
           key={period.newMoonDate}
-          place={place}
           period={period}
-          score={score}
-          isBest={score === best}
           onOpen={(nightDate) => navigation.navigate('Night', { placeId: place.id, nightDate })}
         />
       ))}

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
 import { Icon } from '@/components/Icon';
@@ -19,6 +19,7 @@ import { useEnvironment, useLocalizer } from '@/state/RuntimeContext';
 import { useCountryNames } from '@/state/useCountries';
 import { useScorer } from '@/state/useScores';
 import { SPACING } from '@/theme/metrics';
+import { createStyles, useTheme } from '@/theme/theme';
 
 interface PlaceHeaderProps {
   place: Place;
@@ -31,10 +32,11 @@ interface PlaceHeaderProps {
 const RING_SIZE = 76;
 
 /** The cap line, or for a night that nothing limits its best hours. */
-function Verdict({ place, score }: Pick<PlaceHeaderProps, 'place' | 'score'>): ReactElement {
+function LimitSummary({ place, score }: Pick<PlaceHeaderProps, 'place' | 'score'>): ReactElement {
+  const styles = useStyles();
   const localizer = useLocalizer();
   const bestHours = useScorer().getBestHours(place, score.nightDate);
-  // The block keeps its greatest height until the forecast changes, so the calendar stays under the finger.
+  // The block keeps its greatest height until its `key` changes, so the calendar stays under the finger.
   const [minHeight, setMinHeight] = useState(0);
   return (
     <View style={{ minHeight }} onLayout={({ nativeEvent }) => setMinHeight(nativeEvent.layout.height)}>
@@ -80,8 +82,10 @@ function BestNightChips({
 /** The place's name with the selected night's score, and the best of the next 30 nights. */
 export function PlaceHeader({ place, ...props }: PlaceHeaderProps): ReactElement {
   const { score, tonightDate } = props;
+  const styles = useStyles();
   const localizer = useLocalizer();
-  const { t } = localizer;
+  const { t, language } = localizer;
+  const { fontScale } = useTheme();
   const forecastFetchedAtMs = useScorer().getForecast(place)?.fetchedAtMs;
   const deviceTimeZone = useEnvironment((state) => state.preferences.timeZone);
   const kind =
@@ -105,11 +109,11 @@ export function PlaceHeader({ place, ...props }: PlaceHeaderProps): ReactElement
           </View>
         }
       />
-      <Verdict key={forecastFetchedAtMs} place={place} score={score} />
+      <LimitSummary key={[forecastFetchedAtMs, language, fontScale].join()} place={place} score={score} />
       <View style={styles.chips}>
         <BestNightChips {...props} />
         {place.timeZone !== deviceTimeZone && (
-          <Text variant="caption" tone="textMuted">
+          <Text variant="caption" tone="textMuted" style={styles.timeZone}>
             {t('place.timesIn', { offset: formatNightOffset(score.night, place.timeZone) })}
           </Text>
         )}
@@ -118,10 +122,18 @@ export function PlaceHeader({ place, ...props }: PlaceHeaderProps): ReactElement
   );
 }
 
-const styles = StyleSheet.create({
-  header: { gap: 2, marginBottom: -SPACING.sm },
+const useStyles = createStyles(({ isLargeText }) => ({
+  // At the default text size, the chips' touch targets already extend beyond their outlines.
+  header: isLargeText ? { gap: SPACING.sm } : { gap: SPACING.xs, marginBottom: -SPACING.xs },
   rating: { marginTop: -SPACING.sm, width: RING_SIZE },
   fact: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   factText: { flex: 1 },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
-});
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    rowGap: isLargeText ? SPACING.sm : 0,
+  },
+  timeZone: { paddingVertical: SPACING.xs },
+}));

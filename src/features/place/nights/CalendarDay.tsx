@@ -16,7 +16,7 @@ import { useLocalizer } from '@/state/RuntimeContext';
 import { RADIUS } from '@/theme/metrics';
 import { createStyles, useTheme } from '@/theme/theme';
 
-import { describeNightSpoken } from './nightLabel';
+import { describeNightSpoken } from './timelineText';
 import { SKY_EVENT_ICONS } from '../SkyEventRow';
 
 interface CalendarDayProps {

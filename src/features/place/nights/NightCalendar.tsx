@@ -116,9 +116,9 @@ export function NightCalendar({
             <Touchable
               aria-expanded={arePastWeeksShown}
               onPress={() => setArePastWeeksShown(!arePastWeeksShown)}
-              style={styles.fold}
+              style={styles.toggle}
             >
-              <Text variant="caption" tone="accent" style={styles.foldText}>
+              <Text variant="caption" tone="accent" style={styles.toggleText}>
                 {t('place.calendar.earlierWeeks')}
               </Text>
               <Icon name={arePastWeeksShown ? 'chevron-up' : 'chevron-down'} size={16} tone="accent" />
@@ -147,12 +147,12 @@ const useStyles = createStyles(({ fontScale }) => ({
     columnGap: SPACING.md,
   },
   guideText: { flexGrow: 1, flexShrink: 1, flexBasis: 110 * fontScale, paddingVertical: SPACING.xs },
-  fold: {
+  toggle: {
     minHeight: MIN_TOUCH_SIZE,
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
   },
-  foldText: { flexShrink: 1 },
+  toggleText: { flexShrink: 1 },
 }));

@@ -14,14 +14,16 @@ import type { Outlook } from '@/domain/planning/outlook';
 import { getScoreBand } from '@/domain/scoring/rating';
 import type { NightScore } from '@/domain/scoring/types';
 import type { NightDate } from '@/domain/time/types';
+import { joinSpoken } from '@/i18n/joinText';
 import { describeMoonPhase, describeMoonStatus } from '@/i18n/nightText';
+import { describeScore } from '@/i18n/scoreText';
 import { useLocalizer } from '@/state/RuntimeContext';
 import { SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/theme';
 
-import { describeNightSpoken } from './nightLabel';
 import { SourceLegend } from './SourceLegend';
 import { TimelineBar } from './TimelineBar';
+import { describeNightSpoken, describeOutlook } from './timelineText';
 import { useAudioGraph } from './useAudioGraph';
 
 interface NightTimelineProps {
@@ -44,9 +46,17 @@ function NightSummary({
   const localizer = useLocalizer();
   const { t, formatDate } = localizer;
   const { colors } = useTheme();
+  const moonPhase = describeMoonPhase(localizer, score.night);
+  const moonStatus = describeMoonStatus(localizer, score.night, place.timeZone);
   return (
     <Touchable
       testID="timeline-night"
+      aria-label={joinSpoken(
+        formatDate(score.nightDate, 'long'),
+        describeScore(localizer, score),
+        moonPhase,
+        moonStatus,
+      )}
       accessibilityHint={t('place.calendar.openHint')}
       onPress={() => onOpen(score.nightDate)}
       style={styles.summary}
@@ -55,10 +65,10 @@ function NightSummary({
       <View style={styles.fill}>
         <Text variant="name">{formatDate(score.nightDate, 'short')}</Text>
         <Text variant="caption" tone="textMuted">
-          {describeMoonPhase(localizer, score.night)}
+          {moonPhase}
         </Text>
         <Text variant="caption" tone="textMuted">
-          {describeMoonStatus(localizer, score.night, place.timeZone)}
+          {moonStatus}
         </Text>
       </View>
       <View style={styles.total}>
@@ -86,7 +96,7 @@ export function NightTimeline({
 }: NightTimelineProps): ReactElement {
   const localizer = useLocalizer();
   const { t, formatDate } = localizer;
-  const { best, worst } = outlook;
+  const { best } = outlook;
   const { playingIndex, togglePlayback } = useAudioGraph(scores, best);
   const isPlaying = playingIndex !== null;
   const current = (isPlaying && scores[playingIndex]) || selected;
@@ -127,15 +137,7 @@ export function NightTimeline({
       </View>
       <View style={styles.audio}>
         <Text variant="caption" tone="textMuted" style={styles.fill}>
-          {isPlaying
-            ? t('place.timeline.soundGuide')
-            : t('place.timeline.summary', {
-                count: outlook.goodNightCount,
-                best: best.total,
-                bestDate: formatDate(best.nightDate, 'dayMonth'),
-                worst: worst.total,
-                worstDate: formatDate(worst.nightDate, 'dayMonth'),
-              })}
+          {isPlaying ? t('place.timeline.soundGuide') : describeOutlook(localizer, outlook)}
         </Text>
         <IconButton
           icon={isPlaying ? 'stop-circle-outline' : 'volume-medium-outline'}
@@ -153,7 +155,7 @@ const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   fill: { flex: 1 },
   total: { flexDirection: 'row', alignItems: 'center' },
-  bars: { flexDirection: 'row', marginTop: SPACING.xs },
+  bars: { flexDirection: 'row', marginTop: SPACING.sm },
   axis: {
     flexDirection: 'row',
     flexWrap: 'wrap-reverse',

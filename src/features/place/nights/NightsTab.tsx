@@ -52,7 +52,7 @@ export function NightsTab({ tonightDate, onSelect, ...props }: NightsTabProps): 
         <ListRow
           icon="calendar-outline"
           title={t('place.year.title')}
-          subtitle={t('place.year.teaser')}
+          subtitle={t('place.year.subtitle')}
           onPress={() => navigation.navigate('YearPlan', { placeId: place.id })}
         />
         {place.darkSkyCategory && (

@@ -39,7 +39,10 @@ function ParkInfoStatus({ parkInfo }: Pick<ParkTabProps, 'parkInfo'>): ReactNode
     const isOutdated = status.state === 'stale' || failure !== null;
     return (
       isOutdated && (
-        <Notice icon="archive-outline" message={t('place.park.keptCopy', { age: formatAge(status.ageMs) })} />
+        <Notice
+          icon="archive-outline"
+          message={t('place.park.cachedCopy', { age: formatAge(status.ageMs) })}
+        />
       )
     );
   }

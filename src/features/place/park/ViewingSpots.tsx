@@ -14,7 +14,7 @@ import { buildSpotPlace } from '@/data/pointPlace';
 import type { Place } from '@/domain/place';
 import { estimateBortleClass } from '@/domain/scoring/skyBrightness';
 import type { NightDate } from '@/domain/time/types';
-import { joinFacts } from '@/i18n/joinText';
+import { joinFacts, joinSpoken } from '@/i18n/joinText';
 import { describeOffset } from '@/i18n/placeText';
 import { describeLimit, describeScore } from '@/i18n/scoreText';
 import { useForecastLoader } from '@/state/feeds/useFeeds';
@@ -58,22 +58,28 @@ function SpotRow({ park, spot, name, nightDate }: SpotRowProps): ReactElement {
   const { t } = localizer;
   const score = useNightScore(spot, nightDate);
   const isMainSpot = spot === park;
+  const facts = [
+    isMainSpot ? t('place.park.mainSpot') : describeOffset(localizer, park, spot),
+    t('score.fact.bortle', { bortleClass: estimateBortleClass(spot.glowMag) }),
+    describeLimit(localizer, score),
+  ];
   return (
     <View testID="viewing-spot" style={styles.row}>
-      <View accessible role="img" aria-label={describeScore(localizer, score)}>
+      <View
+        accessible
+        role="group"
+        aria-label={joinSpoken(name, describeScore(localizer, score), ...facts)}
+        style={[styles.summary, styles.fill]}
+      >
         <ScoreRing total={score.total} />
-      </View>
-      <View style={styles.text}>
-        <Text variant="name" isEnglish>
-          {name}
-        </Text>
-        <Text variant="caption" tone="textMuted">
-          {joinFacts(
-            isMainSpot ? t('place.park.mainSpot') : describeOffset(localizer, park, spot),
-            t('score.fact.bortle', { bortleClass: estimateBortleClass(spot.glowMag) }),
-            describeLimit(localizer, score),
-          )}
-        </Text>
+        <View style={styles.fill}>
+          <Text variant="name" isEnglish>
+            {name}
+          </Text>
+          <Text variant="caption" tone="textMuted">
+            {joinFacts(...facts)}
+          </Text>
+        </View>
       </View>
       {!isMainSpot && <SpotButton spot={spot} nightDate={nightDate} />}
     </View>
@@ -115,6 +121,7 @@ export function ViewingSpots({ park, spots, nightDate }: ViewingSpotsProps): Rea
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.sm + 2 },
-  text: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACING.sm + 2 },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  fill: { flex: 1 },
 });

@@ -90,7 +90,6 @@ export function HourlyPanel({ place, hours }: { place: Place; hours: readonly We
       <Text variant="micro" tone="textMuted" style={styles.footnote}>
         {t('place.weather.units')}
       </Text>
-
       <Text variant="micro" tone="textMuted">
         {describeForecastStatus(localizer, status)}
       </Text>

@@ -61,10 +61,13 @@ export const place: Translation<typeof en.place> = {
   timeline: {
     label: 'Nächste 30 Nächte',
     best: 'Beste Nacht',
+    summary_zero:
+      'Höchstwert {{best}} ({{bestDate}}), Tiefstwert {{worst}} ({{worstDate}}).\nKeine Nacht erreicht 60 oder mehr.',
     summary_one:
       'Höchstwert {{best}} ({{bestDate}}), Tiefstwert {{worst}} ({{worstDate}}).\n{{count}} Nacht erreicht 60 oder mehr.',
     summary_other:
       'Höchstwert {{best}} ({{bestDate}}), Tiefstwert {{worst}} ({{worstDate}}).\n{{count}} Nächte erreichen 60 oder mehr.',
+    summaryEqual: 'Alle 30 Nächte erreichen {{total}}.',
     play: 'Die 30 Wertungen als Töne abspielen',
     stop: 'Wiedergabe stoppen',
     soundGuide:
@@ -82,16 +85,21 @@ export const place: Translation<typeof en.place> = {
   },
   year: {
     title: 'Das Jahr planen',
-    teaser: 'Die nächsten 12 Neumond-Wochenenden',
-    intro:
-      'Zu jedem Neumond das nächstgelegene Wochenende, bewertet nach seiner besseren Nacht, mit den Stunden, in denen der Milchstraßenkern ohne Mond am Himmel steht.',
+    subtitle: 'Die nächsten 12 Neumond-Wochenenden',
+    intro: 'Zu jedem Neumond das nächstgelegene Wochenende, bewertet nach seiner besseren Nacht.',
     newMoon: 'Neumond {{date}}',
     best: 'Bestes des Jahres',
     darkness: 'Dunkelheit',
     core: 'Kern ohne Mond',
     cloud: { forecast: 'Wolkenprognose', blended: 'Wolken, Mischwert', usual: 'Übliche Wolken' },
     none: '0\u00a0h',
-    coreNeverHigh: 'Der Milchstraßenkern steigt auf dieser Breite nie 10° hoch.',
+    longestCore: 'Längste Zeit mit Milchstraßenkern',
+    coreStatus: {
+      visible:
+        '„Kern ohne Mond“ ist die Zeit, in der der Milchstraßenkern ohne Mond am dunklen Himmel steht.',
+      hiddenByGlow: 'Stadtlicht überstrahlt hier den Milchstraßenkern.',
+      neverHighEnough: 'Der Milchstraßenkern steigt auf dieser Breite nie 10° hoch.',
+    },
   },
   weather: {
     hourly: 'Stunde für Stunde',
@@ -153,7 +161,7 @@ export const place: Translation<typeof en.place> = {
     offline:
       'Du bist offline. Öffne diesen Park einmal mit Verbindung, dann bleiben seine Infos auf deinem Handy.',
     failed: 'Die Parkinfos konnten nicht geladen werden.',
-    keptCopy: 'Die Infos wurden {{age}} auf diesem Handy gespeichert.',
+    cachedCopy: 'Die Infos wurden {{age}} auf diesem Handy gespeichert.',
     modelWritten:
       'Beobachtungsplätze, Monate und Hinweise stammen von einem KI-Modell und können veraltet sein. Frag beim Park nach.',
     spots: 'Beobachtungsplätze',

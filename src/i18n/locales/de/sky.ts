@@ -90,6 +90,7 @@ export const sky: Translation<typeof en.sky> = {
     source: 'NOAA-Prognose, etwa eine Stunde im Voraus',
     beforeDark: 'Dann noch zu hell, schau bei Dunkelheit wieder nach',
     darkTimes: 'Dunkel genug {{times}}',
+    notTonight: 'Polarlicht lässt sich erst in der Nacht selbst vorhersagen.',
     unlikely: 'Polarlicht ist hier unwahrscheinlich. Die Prognose reicht etwa eine Stunde voraus.',
     loading: 'Polarlichtprognose wird geladen\u00a0…',
     off: 'Polarlicht unbekannt: Die Prognose ist ausgeschaltet.',

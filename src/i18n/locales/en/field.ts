@@ -25,7 +25,7 @@ export const field = {
   darkestAt: 'Darkest at about {{time}}',
   event: {
     // The core climbs above, or sinks below, 10°.
-    coreUp: 'Milky Way core is up',
+    coreUp: 'Milky Way core comes up',
     coreDown: 'Milky Way core gets low',
   },
   brightness: {

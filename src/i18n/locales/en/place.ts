@@ -62,10 +62,13 @@ export const place = {
     label: 'Next 30 nights',
     // Marks the best of the next 30 nights.
     best: 'Best night',
+    summary_zero:
+      'Highest {{best}} ({{bestDate}}), lowest {{worst}} ({{worstDate}}).\nNo night scores 60 or more.',
     summary_one:
       'Highest {{best}} ({{bestDate}}), lowest {{worst}} ({{worstDate}}).\n{{count}} night scores 60 or more.',
     summary_other:
       'Highest {{best}} ({{bestDate}}), lowest {{worst}} ({{worstDate}}).\n{{count}} nights score 60 or more.',
+    summaryEqual: 'All 30 nights score {{total}}.',
     play: 'Play the 30 scores as sound',
     stop: 'Stop the sound',
     soundGuide: 'A higher note is a darker night. A tick starts each week, and a trill marks the best night.',
@@ -82,9 +85,8 @@ export const place = {
   },
   year: {
     title: 'Plan the year',
-    teaser: 'The next 12 new-Moon weekends',
-    intro:
-      'The weekend nearest each new Moon, scored on its better night, with the hours that the Milky Way core is up without the Moon.',
+    subtitle: 'The next 12 new-Moon weekends',
+    intro: 'The weekend nearest each new Moon, scored on its better night.',
     newMoon: 'New Moon {{date}}',
     best: 'Best of the year',
     darkness: 'True darkness',
@@ -92,7 +94,12 @@ export const place = {
     core: 'Moon-free core',
     cloud: { forecast: 'Forecast cloud', blended: 'Blended cloud', usual: 'Usual cloud' },
     none: 'None',
-    coreNeverHigh: 'The Milky Way core never gets 10° high at this latitude.',
+    longestCore: 'Longest Milky Way core',
+    coreStatus: {
+      visible: '“Moon-free core” is the time that the Milky Way core is up in a dark sky without the Moon.',
+      hiddenByGlow: 'Town lights hide the Milky Way core here.',
+      neverHighEnough: 'The Milky Way core never gets 10° high at this latitude.',
+    },
   },
   weather: {
     hourly: 'Hour by hour',
@@ -156,7 +163,7 @@ export const place = {
     offline:
       'You’re offline. Open this park once with a connection, and its information stays on your phone.',
     failed: 'Park information couldn’t be loaded.',
-    keptCopy: 'Saved on this phone {{age}}.',
+    cachedCopy: 'Saved on this phone {{age}}.',
     modelWritten:
       'Viewing spots, months and notes were written by an AI model and may be out of date. Confirm them with the park.',
     spots: 'Viewing spots',

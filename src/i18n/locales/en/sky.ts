@@ -92,6 +92,7 @@ export const sky = {
     source: 'NOAA forecast, about an hour ahead',
     beforeDark: 'Still too bright then, so check again after dark',
     darkTimes: 'Dark enough {{times}}',
+    notTonight: 'Aurora is forecast only on the night itself.',
     unlikely: 'Aurora is unlikely here. The forecast looks about an hour ahead.',
     loading: 'Getting the aurora forecast…',
     off: 'Aurora unknown: its forecast is switched off.',

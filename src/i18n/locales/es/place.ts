@@ -63,10 +63,12 @@ export const place: Translation<typeof en.place> = {
   timeline: {
     label: 'Próximas 30 noches',
     best: 'Mejor noche',
+    summary_zero: 'Máx. {{best}} ({{bestDate}}), mín. {{worst}} ({{worstDate}}).\nNinguna noche llega a 60.',
     summary_one:
       'Máx. {{best}} ({{bestDate}}), mín. {{worst}} ({{worstDate}}).\n{{count}} noche con 60 o más.',
     summary_other:
       'Máx. {{best}} ({{bestDate}}), mín. {{worst}} ({{worstDate}}).\n{{count}} noches con 60 o más.',
+    summaryEqual: 'Las 30 noches puntúan {{total}}.',
     play: 'Escuchar las 30 puntuaciones',
     stop: 'Detener el sonido',
     soundGuide: 'Más agudo es más oscuro. Un clic abre cada semana y un trino marca la mejor noche.',
@@ -83,16 +85,21 @@ export const place: Translation<typeof en.place> = {
   },
   year: {
     title: 'Planifica el año',
-    teaser: 'Los próximos 12 fines de semana de luna nueva',
-    intro:
-      'El fin de semana más cercano a cada luna nueva, con la puntuación de su mejor noche y las horas en que el centro de la Vía Láctea se ve sin Luna.',
+    subtitle: 'Los próximos 12 fines de semana de luna nueva',
+    intro: 'El fin de semana más cercano a cada luna nueva, con la puntuación de su mejor noche.',
     newMoon: 'Luna nueva: {{date}}',
     best: 'El mejor del año',
     darkness: 'Oscuridad total',
     core: 'Centro sin Luna',
     cloud: { forecast: 'Nubes previstas', blended: 'Nubes (mixto)', usual: 'Nubes habituales' },
     none: 'No hay',
-    coreNeverHigh: 'En esta latitud, el centro de la Vía Láctea nunca llega a 10° de altura.',
+    longestCore: 'Más horas de Vía Láctea',
+    coreStatus: {
+      visible:
+        '«Centro sin Luna» es el tiempo en que el centro de la Vía Láctea se ve en un cielo oscuro y sin Luna.',
+      hiddenByGlow: 'Aquí las luces urbanas ocultan el centro de la Vía Láctea.',
+      neverHighEnough: 'En esta latitud, el centro de la Vía Láctea nunca llega a 10° de altura.',
+    },
   },
   weather: {
     hourly: 'Hora a hora',
@@ -154,7 +161,7 @@ export const place: Translation<typeof en.place> = {
     offline:
       'No tienes conexión. Abre este parque una vez con conexión y su información se quedará en tu teléfono.',
     failed: 'No se pudo cargar la información del parque.',
-    keptCopy: 'Se guardó en este teléfono {{age}}.',
+    cachedCopy: 'Se guardó en este teléfono {{age}}.',
     modelWritten:
       'Los sitios de observación, los meses y las notas los escribió un modelo de IA y pueden estar desactualizados. Confírmalos con el parque.',
     spots: 'Sitios de observación',

@@ -88,6 +88,7 @@ export const sky: Translation<typeof en.sky> = {
     source: 'Pronóstico de la NOAA para la próxima hora, aprox.',
     beforeDark: 'Aún habrá demasiada luz; vuelve a consultar cuando oscurezca',
     darkTimes: 'Oscuridad suficiente: {{times}}',
+    notTonight: 'La aurora solo se pronostica esa misma noche.',
     unlikely: 'Aquí es poco probable ver auroras. El pronóstico abarca cerca de una hora.',
     loading: 'Cargando el pronóstico de auroras…',
     off: 'Sin datos de auroras: su pronóstico está desactivado.',

@@ -63,10 +63,13 @@ export const place: Translation<typeof en.place> = {
   timeline: {
     label: '30 prochaines nuits',
     best: 'Meilleure nuit',
+    summary_zero:
+      'Maximum {{best}} ({{bestDate}}), minimum {{worst}} ({{worstDate}}).\nAucune nuit n’atteint 60.',
     summary_one:
       'Maximum {{best}} ({{bestDate}}), minimum {{worst}} ({{worstDate}}).\n{{count}} nuit à 60 ou plus.',
     summary_other:
       'Maximum {{best}} ({{bestDate}}), minimum {{worst}} ({{worstDate}}).\n{{count}} nuits à 60 ou plus.',
+    summaryEqual: 'Les 30 nuits obtiennent {{total}}.',
     play: 'Écouter les 30 scores',
     stop: 'Arrêter le son',
     soundGuide:
@@ -84,16 +87,21 @@ export const place: Translation<typeof en.place> = {
   },
   year: {
     title: 'Planifier l’année',
-    teaser: 'Les 12 prochains week-ends de nouvelle lune',
-    intro:
-      'Le week-end le plus proche de chaque nouvelle lune, noté sur sa meilleure nuit, avec les heures où le cœur galactique est levé sans la Lune.',
+    subtitle: 'Les 12 prochains week-ends de nouvelle lune',
+    intro: 'Le week-end le plus proche de chaque nouvelle lune, noté sur sa meilleure nuit.',
     newMoon: 'Nouvelle lune le {{date}}',
     best: 'Meilleur de l’année',
     darkness: 'Nuit noire',
     core: 'Cœur sans Lune',
     cloud: { forecast: 'Nuages prévus', blended: 'Nuages pondérés', usual: 'Nuages habituels' },
     none: '0\u00a0h',
-    coreNeverHigh: 'Le cœur galactique n’atteint jamais 10° de hauteur à cette latitude.',
+    longestCore: 'Cœur galactique visible le plus longtemps',
+    coreStatus: {
+      visible:
+        '«\u00a0Cœur sans Lune\u00a0» est la durée pendant laquelle le cœur galactique est levé dans un ciel noir, sans la Lune.',
+      hiddenByGlow: 'Ici, les lumières de la ville masquent le cœur galactique.',
+      neverHighEnough: 'Le cœur galactique n’atteint jamais 10° de hauteur à cette latitude.',
+    },
   },
   weather: {
     hourly: 'Heure par heure',
@@ -155,7 +163,7 @@ export const place: Translation<typeof en.place> = {
     offline:
       'Vous êtes hors ligne. Ouvrez ce parc une fois avec une connexion et ses infos resteront sur votre téléphone.',
     failed: 'Impossible de charger les infos du parc.',
-    keptCopy: 'Enregistré sur ce téléphone {{age}}.',
+    cachedCopy: 'Enregistré sur ce téléphone {{age}}.',
     modelWritten:
       'Les sites d’observation, les mois et les notes ont été rédigés par un modèle d’IA et peuvent être dépassés. Vérifiez-les auprès du parc.',
     spots: 'Sites d’observation',

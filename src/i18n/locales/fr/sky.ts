@@ -91,6 +91,7 @@ export const sky: Translation<typeof en.sky> = {
     source: 'Prévision de la NOAA, à environ une heure',
     beforeDark: 'Il fera encore trop clair\u00a0: revenez voir à la nuit tombée',
     darkTimes: 'Assez sombre\u00a0: {{times}}',
+    notTonight: 'Les aurores ne se prévoient que la nuit même.',
     unlikely: 'Une aurore est peu probable ici. La prévision porte sur environ une heure.',
     loading: 'Chargement de la prévision d’aurores…',
     off: 'Aurores inconnues\u00a0: leur prévision est désactivée.',

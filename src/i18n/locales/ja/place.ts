@@ -61,9 +61,11 @@ export const place: Translation<typeof en.place> = {
   timeline: {
     label: '今後30夜',
     best: 'ベスト',
+    summary_zero: '最高{{best}}（{{bestDate}}）、最低{{worst}}（{{worstDate}}）\n60点以上の夜はありません。',
     summary_one: '最高{{best}}（{{bestDate}}）、最低{{worst}}（{{worstDate}}）\n60点以上は{{count}}夜です。',
     summary_other:
       '最高{{best}}（{{bestDate}}）、最低{{worst}}（{{worstDate}}）\n60点以上は{{count}}夜です。',
+    summaryEqual: '30夜すべて{{total}}点です。',
     play: '30夜のスコアを音で再生',
     stop: '再生を停止',
     soundGuide: '音が高いほど暗い夜です。週の初めはクリック音、ベストの夜はトリルが鳴ります。',
@@ -80,16 +82,20 @@ export const place: Translation<typeof en.place> = {
   },
   year: {
     title: '年間プラン',
-    teaser: '今後12回の新月期の週末',
-    intro:
-      '新月に最も近い週末ごとに、条件の良いほうの夜のスコアと、月明かりなしで天の川の中心が見える時間を示します。',
+    subtitle: '今後12回の新月期の週末',
+    intro: '新月に最も近い週末ごとに、条件の良いほうの夜のスコアを示します。',
     newMoon: '新月 {{date}}',
     best: '年間ベスト',
     darkness: '暗夜',
     core: '月なしの天の川',
     cloud: { forecast: '雲量（予報）', blended: '雲量（合成）', usual: '雲量（平年）' },
     none: 'なし',
-    coreNeverHigh: 'この緯度では、天の川の中心は高度10°に届きません。',
+    longestCore: '天の川の中心が最も長く見える',
+    coreStatus: {
+      visible: '「月なしの天の川」は、月のない暗い空に天の川の中心が見える時間です。',
+      hiddenByGlow: 'ここでは街明かりで天の川の中心が見えません。',
+      neverHighEnough: 'この緯度では、天の川の中心は高度10°に届きません。',
+    },
   },
   weather: {
     hourly: '1時間ごと',
@@ -145,7 +151,7 @@ export const place: Translation<typeof en.place> = {
     off: '公園の情報は、お知らせとともにオフになっています。',
     offline: 'オフラインです。オンラインのときに一度この公園を開くと、情報が端末に保存されます。',
     failed: '公園の情報を読み込めませんでした。',
-    keptCopy: 'この端末に保存した情報です（{{age}}）。',
+    cachedCopy: 'この端末に保存した情報です（{{age}}）。',
     modelWritten:
       '観望スポット、時期、説明はAIモデルが作成したもので、古い可能性があります。公園にご確認ください。',
     spots: '観望スポット',

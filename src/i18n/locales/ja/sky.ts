@@ -82,6 +82,7 @@ export const sky: Translation<typeof en.sky> = {
     source: 'NOAAによる約1時間先の予報',
     beforeDark: 'その時刻はまだ明るいため、暗くなってから再度ご確認ください',
     darkTimes: '十分に暗い時間 {{times}}',
+    notTonight: 'オーロラの予報は当夜のみです。',
     unlikely: 'ここでオーロラが見える可能性は低めです。予報は約1時間先までです。',
     loading: 'オーロラ予報を取得中…',
     off: 'オーロラは不明：予報がオフです。',

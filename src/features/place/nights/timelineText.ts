@@ -1,3 +1,4 @@
+import type { Outlook } from '@/domain/planning/outlook';
 import type { NightScore } from '@/domain/scoring/types';
 import { joinSpoken } from '@/i18n/joinText';
 import type { Localizer } from '@/i18n/localizer';
@@ -15,4 +16,19 @@ export function describeNightSpoken(localizer: Localizer, score: NightScore, isB
     describeMoonPhase(localizer, score.night),
     t(`score.source.${score.cloudSource}`),
   );
+}
+
+/** The text equivalent of the timeline and its audio graph. */
+export function describeOutlook(
+  { t, formatDate }: Localizer,
+  { best, worst, goodNightCount }: Outlook,
+): string {
+  if (best.total === worst.total) return t('place.timeline.summaryEqual', { total: best.total });
+  return t('place.timeline.summary', {
+    count: goodNightCount,
+    best: best.total,
+    bestDate: formatDate(best.nightDate, 'dayMonth'),
+    worst: worst.total,
+    worstDate: formatDate(worst.nightDate, 'dayMonth'),
+  });
 }
