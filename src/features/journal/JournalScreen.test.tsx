@@ -6,6 +6,9 @@ import { openTestRuntime } from '@test/support/testRuntime';
 
 import { JournalScreen } from './JournalScreen';
 
+/** FlashList and the rows' queries update from timers, which must run inside `act`. */
+const flushTimers = () => act(() => new Promise((resolve) => setTimeout(resolve, 0)));
+
 test('an empty journal offers to add an entry', async () => {
   renderScreen(await openTestRuntime(), JournalScreen);
 
@@ -20,6 +23,7 @@ test('entries are listed under one heading a month, latest first', async () => {
   renderScreen(runtime, JournalScreen);
 
   const headings = await screen.findAllByText(/^\w+ 20\d\d$/);
+  await flushTimers();
   expect(headings.map(({ props }) => props.children)).toEqual(['April 2027', 'December 2026']);
 });
 
