@@ -12,6 +12,7 @@ import { PlaceLoader } from '@/components/screen/PlaceLoader';
 import { Screen } from '@/components/screen/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { SkyList } from '@/components/sky/SkyList';
+import { Text } from '@/components/Text';
 import { TripButton, TripNotice } from '@/components/trip/TripButton';
 import type { Place } from '@/domain/place';
 import { OUTLOOK_NIGHT_COUNT, summarizeOutlook } from '@/domain/planning/outlook';
@@ -98,6 +99,9 @@ function PlaceContent({ place, params }: { place: Place; params: RootStackParams
           />
         </View>
         <TripNotice place={place} nightDate={nightDate} onShowNight={selectNight} />
+        <Text variant="micro" tone="textMuted" isCentered>
+          {t('score.advice')}
+        </Text>
       </View>
       <SegmentedControl<Tab>
         purpose="tabs"
@@ -136,6 +140,7 @@ function PlaceContent({ place, params }: { place: Place; params: RootStackParams
         />
       )}
       <PlanningFooter
+        hasAdvice={false}
         notes={[
           describeTimeZone(localizer, score.night, place.timeZone),
           ...(tab === 'nights'

@@ -65,7 +65,7 @@ export const score = {
     licence: 'CC BY 4.0, modified',
     smoke: 'CAMS',
   },
-  advice: 'Scores are planning estimates. Check conditions with the park before you go.',
+  advice: 'Scores are estimates. Check conditions with the park first.',
   dial: {
     sunset: 'Sunset',
     sunrise: 'Sunrise',
