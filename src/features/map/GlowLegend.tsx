@@ -34,5 +34,5 @@ export function GlowLegend(): ReactElement {
 const styles = StyleSheet.create({
   row: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   label: { flexShrink: 0 },
-  ramp: { width: 84, minWidth: 16, flexShrink: 1, height: 6, borderRadius: 3 },
+  ramp: { width: 84, flexShrink: 1, height: 6, borderRadius: 3 },
 });

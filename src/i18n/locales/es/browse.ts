@@ -16,7 +16,7 @@ export const browse: Translation<typeof en.browse> = {
   certifiedCount_other: '{{count}} lugares de cielo oscuro certificados',
   townsOnly: 'Solo localidades',
   sortBy: 'Ordenar por',
-  sort: { tonight: 'Esta noche', week: 'Semana', nearest: 'Cercanía' },
+  sort: { tonight: 'Hoy', week: 'Semana', nearest: 'Cercanía' },
   certified: 'Certificados',
   sortAgain: 'Hay cambios · Reordenar',
   noOrigin: {
