@@ -3,22 +3,22 @@ import Constants from 'expo-constants';
 import { createDataApi } from '@/data/api/dataApi';
 
 import { createDeviceAudio } from './audio';
-import { createDeviceMap } from './map';
-import { createDeviceMotion } from './motion';
-import { createDeviceSpeech } from './speech';
-import { createDeviceDisplay } from './display';
-import { createDeviceNotifications } from './notifications';
-import { createDevicePhotos } from './photos';
-import { createDeviceFiles } from './files';
-import { createDeviceWidgets, type WidgetLayouts } from './widgets';
-import { createDeviceWatch } from './watch';
 import { deviceClock } from './clock';
 import { deviceDatabases } from './databases';
+import { createDeviceDisplay } from './display';
+import { createDeviceFiles } from './files';
 import { deviceHaptics } from './haptics';
 import { deviceLocation } from './location';
+import { createDeviceMap } from './map';
+import { createDeviceMotion } from './motion';
 import { createDeviceNetwork } from './network';
+import { createDeviceNotifications } from './notifications';
+import { createDevicePhotos } from './photos';
 import type { Services } from './services';
+import { createDeviceSpeech } from './speech';
 import { deviceSystem } from './system';
+import { createDeviceWatch } from './watch';
+import { createDeviceWidgets, type WidgetLayouts } from './widgets';
 
 export function createDeviceServices(widgetLayouts: WidgetLayouts): Services {
   return {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -36,6 +36,8 @@ export function ChartCanvas({
   description,
   onSelectTarget,
 }: ChartCanvasProps): ReactElement {
+  // Labels and glows are most of the views, so they mount after the stars are on screen.
+  const hasDetails = useDeferredValue(true, false);
   const pan = Gesture.Pan()
     .runOnJS(true)
     .maxPointers(1)
@@ -63,11 +65,11 @@ export function ChartCanvas({
       >
         <View aria-hidden style={styles.layers}>
           <FrameContext value={controller.store}>
-            <SkyLayer light={scene.light} />
+            <SkyLayer light={scene.light} hasDiffuseLight={hasDetails} />
             <StarLayer />
             <BodyLayer scene={scene} isMoonWaxing={isMoonWaxing} />
             <GroundLayer />
-            <LabelLayer labels={labels} />
+            {hasDetails && <LabelLayer labels={labels} />}
             <TargetLayer hasCrosshair={isFollowing} />
           </FrameContext>
         </View>

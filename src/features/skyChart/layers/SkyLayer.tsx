@@ -37,13 +37,19 @@ const DiffuseLight = memo(function DiffuseLight(): ReactElement {
 });
 
 /** The sky's colour, with the haze, twilight, the Milky Way and the glow of towns. */
-export function SkyLayer({ light }: { light: SkyLight }): ReactElement {
+export function SkyLayer({
+  light,
+  hasDiffuseLight,
+}: {
+  light: SkyLight;
+  hasDiffuseLight: boolean;
+}): ReactElement {
   const { nightSky, twilightSky, daySky } = useSkyChartPalette();
   return (
     <View style={[StyleSheet.absoluteFill, { backgroundColor: nightSky }]}>
       <View style={[StyleSheet.absoluteFill, { backgroundColor: twilightSky, opacity: light.twilight }]} />
       <View style={[StyleSheet.absoluteFill, { backgroundColor: daySky, opacity: light.daylight }]} />
-      <DiffuseLight />
+      {hasDiffuseLight && <DiffuseLight />}
     </View>
   );
 }
