@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -26,6 +26,8 @@ interface ChartCanvasProps {
   onSelectTarget(targetId: string): void;
 }
 
+const DETAILS_DELAY_MS = 100;
+
 /** The drawing, back to front, and its gestures. */
 export function ChartCanvas({
   controller,
@@ -36,8 +38,14 @@ export function ChartCanvas({
   description,
   onSelectTarget,
 }: ChartCanvasProps): ReactElement {
-  // Labels and glows are most of the views, so they mount after the stars are on screen.
-  const hasDetails = useDeferredValue(true, false);
+  // Labels and glows are most of the views, so they mount after the stars are on screen. A deferred render would
+  // not do, because sensor updates keep interrupting it.
+  const [hasDetails, setHasDetails] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setHasDetails(true), DETAILS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   const pan = Gesture.Pan()
     .runOnJS(true)
     .maxPointers(1)

@@ -6,6 +6,7 @@ export const DEATH_VALLEY_CHART = '/place/us-deva/sky';
 
 export async function waitForChart(app: AppDriver): Promise<void> {
   await app.page.locator('[data-testid="constellation-lines"][d*="L"]').waitFor({ state: 'attached' });
+  await app.page.locator('[data-testid^="label:"]').first().waitFor({ state: 'attached' });
 }
 
 /** Opens `path` on a phone that has motion sensors. */
