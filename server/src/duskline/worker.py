@@ -82,6 +82,8 @@ app.conf.update(
     },
     broker_connection_max_retries=None,
     broker_connection_retry_on_startup=True,
+    # With emulation, kombu restores a prefetched message over the lost connection and crashes.
+    broker_transport_options={"ack_emulation": False},
     task_default_queue="duskline",
     task_ignore_result=True,
     task_time_limit=900,

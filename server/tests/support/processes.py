@@ -66,6 +66,15 @@ class ManagedProcess:
         self._process.wait()
         wait_until(lambda: all(has_exited(process) for process in processes))
 
+    @contextmanager
+    def suspend(self):
+        process = psutil.Process(self._process.pid)
+        process.suspend()
+        try:
+            yield
+        finally:
+            process.resume()
+
     def read_log(self):
         return self._log_path.read_text()
 

@@ -64,3 +64,25 @@ def test_schedule_resumes_after_a_redis_restart(
 
     assert set(status_counts) == {200}
     assert set(cached_keys) <= set(database.list_cached_keys("forecast"))
+
+
+def test_worker_survives_losing_redis_while_it_holds_a_prefetched_task(
+    start_worker, redis_url, redis_process, upstream_process, database
+):
+    def send_tasks(*names):
+        with Celery(broker=redis_url, set_as_current=False) as producer:
+            for name in names:
+                producer.send_task(f"duskline.worker.{name}", queue="duskline")
+
+    worker = start_worker(interval_seconds=3_600)
+    # Two tasks wait for the upstream and occupy both processes, so the third stays unacknowledged.
+    with upstream_process.suspend():
+        send_tasks("refresh_cells", "refresh_aurora", "delete_idle_cells")
+        wait_until(lambda: worker.read_log().count("received") == 3)
+        redis_process.kill()
+        wait_until(lambda: "Connection to broker lost" in worker.read_log())
+
+    redis_process.start()
+    send_tasks("refresh_alerts")
+
+    assert wait_until(lambda: database.list_cached_keys("alerts"))
