@@ -49,7 +49,7 @@ export class AppDriver {
     this.weather = weather;
     this.controls = { clockOffsetMs: Date.parse(now) - Date.now(), isMarkerVisible: false, ...controls };
     await this.routeRequests();
-    await this.restart(path, {
+    await this.loadPage(path, {
       units: 'metric',
       origin: origin && { placeId: null, ...origin },
       ...settings,
@@ -57,7 +57,12 @@ export class AppDriver {
   }
 
   /** Starts the app again at `path`, keeping its stored data and the controls. */
-  async restart(path = '/', settings?: Partial<Settings>): Promise<void> {
+  async restart(path = '/'): Promise<void> {
+    await this.waitForWrites();
+    await this.loadPage(path);
+  }
+
+  private async loadPage(path: string, settings?: Partial<Settings>): Promise<void> {
     await this.page.addInitScript(
       (initial) => {
         globalThis.initialDevControls = initial.controls;
@@ -86,8 +91,12 @@ export class AppDriver {
   }
 
   /** Resolves once every write that the app has started is committed. */
-  async waitForWrites(): Promise<void> {
-    await this.page.evaluate(async () => (await duskline.loadRuntime()).database.getAllAsync('SELECT 1', []));
+  private async waitForWrites(): Promise<void> {
+    // Each database runs its operations in order, so a read resolves after the earlier writes.
+    await this.page.evaluate(async () => {
+      const { database, feeds } = await duskline.loadRuntime();
+      await Promise.all([database.getAllAsync('SELECT 1', []), feeds.cache.readLatest('forecasts')]);
+    });
   }
 
   /** Saves a catalog place, as the bookmark button would. */
