@@ -1,3 +1,4 @@
+import { clamp } from '../clamp';
 import { RADIANS_PER_DEGREE } from '../geo/angle';
 import type { Coordinates } from '../place';
 import { computeAltitude, createObserver, findAltitudeIntervals, type Observer } from './altitude';
@@ -30,7 +31,7 @@ function findHighestTimeMs(track: Track, observer: Observer, window: Interval): 
   const turns =
     (value + observer.lonRadians + (slope * (midpointMs - track.epochMs)) / DAY_MS) / (2 * Math.PI);
   const transitMs = midpointMs + (((Math.round(turns) - turns) * 2 * Math.PI) / slope) * DAY_MS;
-  return Math.min(window.endMs, Math.max(window.startMs, Math.round(transitMs)));
+  return clamp(Math.round(transitMs), window.startMs, window.endMs);
 }
 
 export function computeCoreWindow(location: Coordinates, night: Night): CoreWindow {

@@ -1,4 +1,5 @@
 import { countNightsAhead } from '../astronomy/tonight';
+import { clamp } from '../clamp';
 import { normalizeLongitude } from '../geo/angle';
 import type { Coordinates } from '../place';
 import type { HorizontalPosition } from './coordinates';
@@ -54,7 +55,7 @@ export function findAurora(
       targetId: 'aurora',
       visibleIntervals: [nauticalNight],
       bestInterval: nauticalNight,
-      bestTimeMs: Math.min(nauticalNight.endMs, Math.max(nauticalNight.startMs, forecastTimeMs, nowMs)),
+      bestTimeMs: clamp(Math.max(forecastTimeMs, nowMs), nauticalNight.startMs, nauticalNight.endMs),
       ...getAuroraPosition(place),
       probabilityPct,
       forecastTimeMs,

@@ -1,5 +1,6 @@
 import { SearchLunarEclipse } from 'astronomy-engine';
 
+import { clamp } from '../clamp';
 import { convertVectorToHorizontal } from './coordinates';
 import { computeSunBelow, SUN_THRESHOLDS } from '../astronomy/twilight';
 import { RADIANS_PER_DEGREE } from '../geo/angle';
@@ -91,7 +92,7 @@ export function findEclipseItem({ place, night, epochMs }: NightContext): LunarE
   const [wholeEclipse] = eclipse.phases;
   const visibleIntervals = intersectIntervalLists([wholeEclipse], moonVisible);
   const bestInterval = visibleIntervals.find((interval) => containsTime(interval, deepestPhase.startMs))!;
-  const bestTimeMs = Math.min(deepestPhase.endMs, Math.max(deepestPhase.startMs, eclipse.peakMs));
+  const bestTimeMs = clamp(eclipse.peakMs, deepestPhase.startMs, deepestPhase.endMs);
   const isVisibleAt = (timeMs: number): boolean =>
     moonVisible.some((interval) => containsTime(interval, timeMs));
   return {

@@ -1,3 +1,4 @@
+import { clamp } from '../clamp';
 import { convertVectorToHorizontal, type Vector3 } from './coordinates';
 import { getTrackDirection } from './tracks';
 import type { NightContext, SkyPlace, Viewing } from './types';
@@ -56,7 +57,7 @@ export function findBestViewing(
   for (const interval of visibleIntervals) {
     const lastStep = Math.ceil(interval.endMs / SAMPLE_STEP_MS);
     for (let step = Math.floor(interval.startMs / SAMPLE_STEP_MS); step <= lastStep; step++) {
-      const timeMs = Math.min(interval.endMs, Math.max(interval.startMs, step * SAMPLE_STEP_MS));
+      const timeMs = clamp(step * SAMPLE_STEP_MS, interval.startMs, interval.endMs);
       const quality = getQuality(timeMs);
       if (!best || quality > best.quality) best = { interval, timeMs, quality };
     }
