@@ -1,12 +1,10 @@
 import { useEffect, useState } from 'react';
 
 import type { NightDate } from '@/domain/time/types';
+import { mapInSlices } from '@/state/timeSlicer';
 import { useScorer } from '@/state/useScores';
 
 import { type Candidate, rankCandidates, type ScoredCandidate } from './ranking';
-
-/** Scoring pauses after this long, so that a large radius never blocks a frame. */
-const MAX_SLICE_MS = 8;
 
 /** The darkest candidate of each night, computed after the first paint. It keeps the last result meanwhile. */
 export function useDarkestByNight(
@@ -17,21 +15,17 @@ export function useDarkestByNight(
   const [darkestByNight, setDarkestByNight] = useState<ReadonlyMap<NightDate, ScoredCandidate>>(new Map());
 
   useEffect(() => {
-    const results = new Map<NightDate, ScoredCandidate>();
-    let timer = setTimeout(rankRemainingNights);
+    let timer: ReturnType<typeof setTimeout>;
+    // Clearing the timer leaves its promise pending, which abandons the remaining nights.
+    const pause = (): Promise<void> => new Promise((resolve) => (timer = setTimeout(resolve)));
+    const findDarkest = (nightDate: NightDate): ScoredCandidate[] =>
+      rankCandidates(scorer, candidates, nightDate).slice(0, 1);
 
-    function rankRemainingNights(): void {
-      const deadlineMs = performance.now() + MAX_SLICE_MS;
-      for (const nightDate of nightDates.slice(results.size)) {
-        const [darkest] = rankCandidates(scorer, candidates, nightDate);
-        if (darkest) results.set(nightDate, darkest);
-        if (performance.now() > deadlineMs) {
-          timer = setTimeout(rankRemainingNights);
-          return;
-        }
-      }
-      setDarkestByNight(results);
-    }
+    void pause()
+      .then(() => mapInSlices(nightDates, findDarkest, pause))
+      .then((results) =>
+        setDarkestByNight(new Map(results.flat().map((darkest) => [darkest.score.nightDate, darkest]))),
+      );
 
     return () => clearTimeout(timer);
   }, [scorer, candidates, nightDates]);
